@@ -1,0 +1,70 @@
+"""The demo's sales history."""
+
+from collections.abc import Sequence
+from concurrent.futures import ProcessPoolExecutor
+from datetime import date, datetime, timedelta
+from multiprocessing import get_context
+
+from rich.progress import track
+from sqlalchemy import func, select
+
+from dev.seed.businesses import DemoBranch
+from dev.seed.receipts import generate_day_receipts
+from tillsight.businesses.periods import ONE_DAY, DateRange
+from tillsight.cli.support import error_console
+from tillsight.core.clock import get_current_time
+from tillsight.core.database import open_transaction
+from tillsight.sales.calculation import build_receipt_draft
+from tillsight.sales.drafts import ReceiptSource
+from tillsight.sales.ingestion import store_receipts
+from tillsight.sales.models import Receipt
+
+DAYS_PER_TRANSACTION = 14
+
+
+def seed_sales(branches: Sequence[DemoBranch], *, history_days: int) -> None:
+    """Store each branch's receipts from its latest stored receipt until now."""
+    now = get_current_time()
+    history_start = now - timedelta(days=history_days)
+    start_times = [_find_latest_closing_time(branch) or history_start for branch in branches]
+    # A business date can differ from the UTC date by one day in either direction.
+    days = DateRange(min(start_times).date() - ONE_DAY, now.date() + ONE_DAY).list_dates()
+    offsets = range(0, len(days), DAYS_PER_TRANSACTION)
+    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
+        for offset in track(offsets, description="Seeding demo sales", console=error_console):
+            chunk = days[offset : offset + DAYS_PER_TRANSACTION]
+            futures = [
+                executor.submit(_store_days, branch, chunk, start_time, now)
+                for branch, start_time in zip(branches, start_times, strict=True)
+            ]
+            for future in futures:
+                future.result()
+
+
+def _find_latest_closing_time(demo: DemoBranch) -> datetime | None:
+    with open_transaction() as db:
+        return db.scalar(
+            select(func.max(Receipt.closed_at)).where(
+                Receipt.business_id == demo.business.id, Receipt.branch_id == demo.branch.id
+            )
+        )
+
+
+def _store_days(
+    demo: DemoBranch, days: Sequence[date], start_time: datetime, end_time: datetime
+) -> None:
+    receipts_by_day = [
+        generate_day_receipts(demo.profile, business=demo.business, day=day) for day in days
+    ]
+    with open_transaction() as db:
+        for till_index, till in enumerate(demo.tills):
+            drafts = [
+                build_receipt_draft(receipt, business=demo.business)
+                for receipts in receipts_by_day
+                for receipt in receipts[till_index :: len(demo.tills)]
+                if receipt.closed_at and start_time < receipt.closed_at <= end_time
+            ]
+            source = ReceiptSource(
+                business=demo.business, branch_id=till.branch_id, till_id=till.id
+            )
+            store_receipts(db, source=source, drafts=drafts)

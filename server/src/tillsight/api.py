@@ -1,0 +1,34 @@
+"""All routes, grouped by caller. Each group authenticates, so a route is closed by default."""
+
+from fastapi import APIRouter, Depends
+
+from tillsight.accounts import router as accounts
+from tillsight.auth import router as auth
+from tillsight.auth.dependencies import get_caller
+from tillsight.businesses import router as businesses
+from tillsight.core import health
+from tillsight.core.schemas import ErrorResponse
+from tillsight.dashboard import router as dashboard
+from tillsight.integration.dependencies import get_back_office_business, get_till_caller
+from tillsight.sales import router as sales
+
+PUBLIC_ROUTERS = [health.public_router, auth.public_router, accounts.public_router]
+USER_ROUTERS = [auth.router, accounts.router, businesses.router, dashboard.router, sales.router]
+TILL_ROUTERS = [sales.till_router]
+BACK_OFFICE_ROUTERS: list[APIRouter] = []
+
+
+def build_api_router() -> APIRouter:
+    api_router = APIRouter(responses={"4XX": {"model": ErrorResponse}})
+    for router in PUBLIC_ROUTERS:
+        api_router.include_router(router)
+    for router in USER_ROUTERS:
+        api_router.include_router(router, dependencies=[Depends(get_caller)])
+
+    integration_router = APIRouter(prefix="/integration", tags=["integration"])
+    for router in TILL_ROUTERS:
+        integration_router.include_router(router, dependencies=[Depends(get_till_caller)])
+    for router in BACK_OFFICE_ROUTERS:
+        integration_router.include_router(router, dependencies=[Depends(get_back_office_business)])
+    api_router.include_router(integration_router)
+    return api_router

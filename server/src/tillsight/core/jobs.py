@@ -1,0 +1,27 @@
+"""The Celery application. Tasks are idempotent: a task whose worker dies is delivered again."""
+
+from celery import Celery
+
+from tillsight.core.settings import get_settings
+
+
+def build_celery_configuration() -> dict[str, object]:
+    settings = get_settings()
+    return {
+        "broker_url": settings.redis_url,
+        "broker_transport_options": {
+            "global_keyprefix": f"{settings.redis_namespace}:",
+            "socket_connect_timeout": 1,
+        },
+        "broker_connection_max_retries": None,
+        "task_acks_late": True,
+        "task_reject_on_worker_lost": True,
+        "task_ignore_result": True,
+        "task_publish_retry": False,
+        "worker_prefetch_multiplier": 1,
+    }
+
+
+celery_app = Celery("tillsight")
+# A callable defers reading the settings until the first use.
+celery_app.add_defaults(build_celery_configuration)

@@ -1,0 +1,72 @@
+"""Fixtures shared by all tests. Each pytest process owns a database and a Redis namespace."""
+
+import pytest
+from fastapi.testclient import TestClient
+from hypothesis import HealthCheck, settings
+from sqlalchemy import text
+
+from dev.databases import use_temporary_database
+from dev.environment import apply_default_environment
+from tests.support import factories
+from tests.support.clients import ApiClient, TillClient
+from tillsight.auth.passwords import password_context
+from tillsight.core.database import open_transaction
+from tillsight.main import create_app
+from tillsight.models import metadata
+
+settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=25,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+settings.load_profile("seeded")
+password_context.update(bcrypt__rounds=4)
+
+
+@pytest.fixture(scope="session")
+def migrated_database():
+    apply_default_environment()
+    with use_temporary_database("tillsight_test"):
+        yield
+
+
+@pytest.fixture(autouse=True)
+def empty_database(migrated_database):
+    statements = [f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables)]
+    with open_transaction() as db:
+        db.execute(text(";".join(statements)))
+
+
+@pytest.fixture(scope="session")
+def client(migrated_database):
+    """An HTTP client without credentials."""
+    with TestClient(create_app()) as test_client:
+        yield test_client
+
+
+@pytest.fixture
+def business():
+    return factories.create_business()
+
+
+@pytest.fixture
+def branch(business):
+    return factories.create_branch(business)
+
+
+@pytest.fixture
+def owner(client, business):
+    return ApiClient(client, factories.create_access_token(business))
+
+
+@pytest.fixture
+def till(client, branch):
+    return TillClient(client, factories.create_till_key(branch))
+
+
+@pytest.fixture
+def back_office(client, business):
+    return ApiClient(client, factories.create_back_office_key(business))
