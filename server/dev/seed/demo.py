@@ -3,12 +3,16 @@
 from sqlalchemy import text
 
 from dev.seed.businesses import seed_business
+from dev.seed.documents import seed_documents
+from dev.seed.operations import seed_operations
+from dev.seed.products import seed_products
 from dev.seed.profiles import BUSINESS_PROFILES
 from dev.seed.sales import seed_sales
 from dev.seed.users import seed_users
 from tillsight.core.database import open_transaction
 
 DEFAULT_HISTORY_DAYS = 397  # 13 months.
+SUBJECT_SEEDS = (seed_operations, seed_documents, seed_products)
 
 
 def seed_demo(*, history_days: int) -> None:
@@ -18,3 +22,7 @@ def seed_demo(*, history_days: int) -> None:
     seed_sales([branch for demo in demos for branch in demo.branches], history_days=history_days)
     with open_transaction() as db:
         db.execute(text("ANALYZE"))
+    for demo in demos:
+        for seed_subject in SUBJECT_SEEDS:
+            with open_transaction() as db:
+                seed_subject(db, demo, history_days=history_days)

@@ -9,13 +9,42 @@ from tillsight.businesses import router as businesses
 from tillsight.core import health
 from tillsight.core.schemas import ErrorResponse
 from tillsight.dashboard import router as dashboard
+from tillsight.documents import router as documents
+from tillsight.events import router as events
 from tillsight.integration.dependencies import get_back_office_business, get_till_caller
+from tillsight.live import router as live
+from tillsight.messages import router as messages
+from tillsight.products import router as products
+from tillsight.reservations import router as reservations
 from tillsight.sales import router as sales
 
 PUBLIC_ROUTERS = [health.public_router, auth.public_router, accounts.public_router]
-USER_ROUTERS = [auth.router, accounts.router, businesses.router, dashboard.router, sales.router]
-TILL_ROUTERS = [sales.till_router]
-BACK_OFFICE_ROUTERS: list[APIRouter] = []
+USER_ROUTERS = [
+    auth.router,
+    accounts.router,
+    businesses.router,
+    dashboard.router,
+    sales.router,
+    live.router,
+    events.router,
+    messages.router,
+    reservations.router,
+    documents.router,
+    products.router,
+]
+TILL_ROUTERS = [
+    sales.till_router,
+    live.till_router,
+    events.till_router,
+    messages.till_router,
+    products.till_router,
+]
+BACK_OFFICE_ROUTERS = [
+    live.back_office_router,
+    reservations.back_office_router,
+    documents.back_office_router,
+    products.back_office_router,
+]
 
 
 def build_api_router() -> APIRouter:

@@ -7,7 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from typer.core import TyperGroup
 
-from tillsight.cli import businesses, keys, maintenance, users
+from tillsight.cli import businesses, documents, imports, keys, maintenance, users
 from tillsight.cli.support import error_console
 from tillsight.core.errors import ApplicationError
 from tillsight.core.schemas import format_validation_errors
@@ -36,5 +36,5 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
-for module in (businesses, users, keys, maintenance):
+for module in (businesses, users, keys, imports, documents, maintenance):
     app.add_typer(module.app)

@@ -1,0 +1,7 @@
+from sqlalchemy.orm import Session
+
+from dev.seed.businesses import DemoBusiness
+
+
+def seed_operations(db: Session, demo: DemoBusiness, *, history_days: int) -> None:
+    pass
