@@ -8,6 +8,8 @@ from fastapi import FastAPI
 from tillsight.api import build_api_router
 from tillsight.core.error_handlers import register_error_handlers
 from tillsight.core.settings import get_settings
+from tillsight.realtime import webhooks
+from tillsight.realtime.server import create_socket_app
 
 
 def build_api() -> FastAPI:
@@ -16,13 +18,16 @@ def build_api() -> FastAPI:
         title="Tillsight",
         version=version("tillsight"),
         generate_unique_id_function=lambda route: route.name,
+        webhooks=webhooks.router,
     )
     app.include_router(build_api_router())
     register_error_handlers(app)
     return app
 
 
-def create_app() -> FastAPI:
+def create_app(*, socket_origin_pattern: str | None = None) -> FastAPI:
+    """`socket_origin_pattern` is a regular expression for foreign origins that may connect."""
     app = build_api()
     app.state.connection_semaphore = anyio.Semaphore(get_settings().database_pool_size)
+    app.mount("/socket.io", create_socket_app(origin_pattern=socket_origin_pattern))
     return app

@@ -7,12 +7,13 @@ from babel.numbers import get_currency_precision
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
-from tillsight.auth.models import Membership, PermissionGrant, User
+from tillsight.auth.models import Membership, PermissionGrant, User, UserSession
 from tillsight.auth.permissions import ROLE_PRESETS, PermissionCode, Role
 from tillsight.auth.schemas import Account, BusinessItem, UserProfile
 from tillsight.auth.scope import BranchScope
 from tillsight.businesses.models import Business
 from tillsight.core.errors import NotFoundError
+from tillsight.realtime.connections import disconnect_after_commit
 
 
 def find_membership(db: Session, *, user_id: UUID, business_id: UUID) -> Membership | None:
@@ -40,6 +41,7 @@ def grant_access(
     for code in codes or ROLE_PRESETS[role]:
         db.merge(PermissionGrant(**identity, code=code, branch_ids=sorted(set(branch_ids)) or None))
     db.flush()
+    _disconnect_user(db, user)
 
 
 def revoke_access(db: Session, *, user: User, business: Business) -> None:
@@ -47,6 +49,7 @@ def revoke_access(db: Session, *, user: User, business: Business) -> None:
     if membership is None:
         raise NotFoundError(f"user {user.email} is not a member of business {business.id}")
     db.delete(membership)
+    _disconnect_user(db, user)
 
 
 def list_members(db: Session, *, business_id: UUID | None) -> list[tuple[User, Membership | None]]:
@@ -79,3 +82,9 @@ def get_account(db: Session, *, user: User, server_ref: str) -> Account:
     ]
     profile = UserProfile(id=user.id, name=user.name, email=user.email)
     return Account(user=profile, businesses=businesses)
+
+
+def _disconnect_user(db: Session, user: User) -> None:
+    """Close the sockets of `user`: their rooms reflect the grants at the time of connection."""
+    session_ids = db.scalars(select(UserSession.id).filter_by(user_id=user.id, revoked_at=None))
+    disconnect_after_commit(db, session_ids=session_ids.all())

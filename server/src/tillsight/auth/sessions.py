@@ -19,6 +19,7 @@ from tillsight.auth.tokens import (
 )
 from tillsight.core.clock import get_current_time
 from tillsight.core.errors import NotFoundError
+from tillsight.realtime.connections import disconnect_after_commit
 
 SESSION_IDLE_TIMEOUT = timedelta(days=60)
 
@@ -80,6 +81,7 @@ def revoke_sessions(db: Session, *, session_ids: Sequence[UUID]) -> None:
         .where(UserSession.id.in_(session_ids), UserSession.revoked_at.is_(None))
         .values(revoked_at=get_current_time())
     )
+    disconnect_after_commit(db, session_ids=session_ids)
 
 
 def _issue_tokens(db: Session, *, session: UserSession, business_id: UUID | None) -> SessionTokens:

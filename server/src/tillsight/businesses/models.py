@@ -3,7 +3,7 @@ from decimal import Decimal
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, UniqueConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tillsight.businesses.business_calendar import BusinessCalendar
@@ -54,6 +54,27 @@ class Till(Base):
     name: Mapped[str]
     last_seen_at: Mapped[datetime | None]
 
+    def build_record_key(self, external_id: str) -> dict[str, object]:
+        """Return the column values that identify a TillRecord of this till."""
+        return {
+            "business_id": self.business_id,
+            "branch_id": self.branch_id,
+            "till_id": self.id,
+            "external_id": external_id,
+        }
+
+
+class TillRecord(Base):
+    """A record whose `external_id` is unique per till."""
+
+    __abstract__ = True
+
+    id: Mapped[PrimaryKey]
+    business_id: Mapped[BusinessId]
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    till_id: Mapped[UUID] = mapped_column(ForeignKey("tills.id"))
+    external_id: Mapped[str]
+
 
 class ExternalRecord(Base):
     """A named record that tills identify by their own `external_id`."""
@@ -81,3 +102,4 @@ class DiningTable(ExternalRecord):
     __table_args__ = (UniqueConstraint("business_id", "branch_id", "external_id"),)
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    is_active: Mapped[bool] = mapped_column(server_default=true())

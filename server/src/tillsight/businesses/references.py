@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from tillsight.businesses.models import ExternalRecord
+from tillsight.businesses.models import ExternalRecord, StaffMember
 from tillsight.businesses.schemas import ExternalReference
 
 
@@ -47,3 +47,9 @@ def resolve_references(
     return get_or_create_ids(
         db, key_column=model.external_id, owner=owner, values_by_key=values_by_key
     )
+
+
+def resolve_staff_id(db: Session, *, business_id: UUID, staff: ExternalReference) -> UUID:
+    owner = {"business_id": business_id}
+    staff_ids = resolve_references(db, model=StaffMember, owner=owner, references=[staff])
+    return staff_ids[staff.external_id]

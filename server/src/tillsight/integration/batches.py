@@ -21,6 +21,10 @@ class BatchRecord(Schema):
     external_id: ShortText
 
 
+class VersionedRecord(BatchRecord):
+    version: int = Field(default=1, ge=0, lt=2**31, description="A lower version is ignored.")
+
+
 class RecordStatus(StrEnum):
     CREATED = "created"
     UPDATED = "updated"

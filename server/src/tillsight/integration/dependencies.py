@@ -7,10 +7,10 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tillsight.businesses.models import Business, Till
-from tillsight.core.clock import get_current_time
 from tillsight.core.dependencies import Database
 from tillsight.core.errors import ForbiddenError
 from tillsight.integration.keys import authenticate_key
+from tillsight.live.updates import record_till_request
 
 till_key_scheme = HTTPBearer(scheme_name="TillKey")
 back_office_key_scheme = HTTPBearer(scheme_name="BackOfficeKey")
@@ -28,7 +28,7 @@ def get_till_caller(
     key = authenticate_key(db, secret=authorization.credentials)
     if key.till is None:
         raise ForbiddenError("this route requires a till key, not a back-office key")
-    key.till.last_seen_at = get_current_time()
+    record_till_request(db, business=key.business, till=key.till)
     return TillCaller(key.business, key.till)
 
 

@@ -36,6 +36,20 @@ class Receipt(Base):
             "hour",
             postgresql_include=["status", "type", "closed_at", "total_amount"],
         ),
+        Index("ix_receipts_by_till", "till_id", "closed_at"),
+        Index("ix_receipts_by_staff", "staff_id", "branch_id"),
+        Index(
+            "ix_receipts_open",
+            "business_id",
+            "branch_id",
+            postgresql_where=text("status IN ('open', 'bill_requested')"),
+        ),
+        Index(
+            "ix_receipts_takeaway",
+            "business_id",
+            "opened_at",
+            postgresql_where=text("service_type = 'takeaway'"),
+        ),
     )
 
     business_id: Mapped[UUID]

@@ -9,9 +9,8 @@ from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
 from tillsight.integration.batches import BatchResponse, process_batch
 from tillsight.integration.dependencies import CurrentTill
+from tillsight.live.till_receipts import store_till_receipts
 from tillsight.sales.calculation import build_receipt_draft
-from tillsight.sales.drafts import ReceiptSource
-from tillsight.sales.ingestion import store_receipts
 from tillsight.sales.receipt_detail import get_receipt_detail
 from tillsight.sales.schemas import ReceiptBatch, ReceiptDetail, ReceiptInput
 
@@ -33,11 +32,12 @@ def get_receipt(
 def ingest_receipts(db: Database, caller: CurrentTill, body: ReceiptBatch) -> BatchResponse:
     """Store receipts, idempotently on `externalId` and `version`."""
     business, till = caller.business, caller.till
-    source = ReceiptSource(business=business, branch_id=till.branch_id, till_id=till.id)
     return process_batch(
         body.receipts,
         parse_record=lambda record: build_receipt_draft(
             ReceiptInput.model_validate(record), business=business
         ),
-        store_records=lambda drafts: store_receipts(db, source=source, drafts=drafts),
+        store_records=lambda drafts: store_till_receipts(
+            db, business=business, till=till, drafts=drafts
+        ),
     )

@@ -1,0 +1,73 @@
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+from sqlalchemy.sql.selectable import LateralFromClause
+
+from tillsight.businesses.models import Business, Till
+from tillsight.businesses.references import resolve_staff_id
+from tillsight.core.errors import InvalidInputError
+from tillsight.core.money import validate_amount
+from tillsight.core.schemas import MAX_TIMESTAMP
+from tillsight.integration.batches import RecordStatus
+from tillsight.integration.records import upsert_row
+from tillsight.live.models import Shift
+from tillsight.live.schemas import ShiftInput
+from tillsight.rollups.queries import sum_amount
+from tillsight.sales.enums import ReceiptStatus, ReceiptType
+from tillsight.sales.models import Receipt
+
+
+def store_shift(db: Session, *, business: Business, till: Till, record: ShiftInput) -> RecordStatus:
+    """Create or update a shift. A lower version, or a late opening record, changes nothing."""
+    if record.closed_at and record.closed_at < record.opened_at:
+        raise InvalidInputError(f"closedAt {record.closed_at} precedes openedAt {record.opened_at}")
+    minor_unit = business.minor_unit
+    opening_float = validate_amount(
+        record.opening_float, name="openingFloat", minor_unit=minor_unit
+    )
+    counted_cash = record.counted_cash
+    if counted_cash is not None:
+        counted_cash = validate_amount(counted_cash, name="countedCash", minor_unit=minor_unit)
+
+    key = till.build_record_key(record.external_id)
+    stored = db.scalar(select(Shift).filter_by(**key))
+    if stored and (record.version < stored.version or (stored.closed_at and not record.closed_at)):
+        return RecordStatus.UNCHANGED
+    values: dict[str, object] = {
+        "version": record.version,
+        "opened_at": record.opened_at,
+        "closed_at": record.closed_at,
+    }
+    # An omitted field keeps its stored value: a closing record need not repeat the float.
+    if stored is None or "opening_float" in record.model_fields_set:
+        values["opening_float"] = opening_float
+    if counted_cash is not None:
+        values["counted_cash"] = counted_cash
+    if record.staff:
+        values["staff_id"] = resolve_staff_id(db, business_id=business.id, staff=record.staff)
+    _, status = upsert_row(db, model=Shift, key=key, values=values)
+    return status
+
+
+def build_shift_totals(business: Business) -> LateralFromClause:
+    """Return a lateral subquery with the sales figures of each `Shift` row of the outer query."""
+    cash = sum_amount(Receipt.cash_amount, business)
+    expected_cash = Shift.opening_float + cash + sum_amount(Receipt.cash_tip_amount, business)
+    return (
+        select(
+            sum_amount(Receipt.total_amount, business).label("total"),
+            func.count().filter(Receipt.type == ReceiptType.SALE).label("receipt_count"),
+            cash.label("cash"),
+            sum_amount(Receipt.card_amount, business).label("card"),
+            sum_amount(Receipt.other_amount, business).label("other"),
+            expected_cash.label("expected_cash"),
+            (Shift.counted_cash - expected_cash).label("cash_difference"),
+        )
+        .where(
+            Receipt.till_id == Shift.till_id,
+            Receipt.status == ReceiptStatus.CLOSED,
+            Receipt.closed_at >= Shift.opened_at,
+            Receipt.closed_at < func.coalesce(Shift.closed_at, MAX_TIMESTAMP),
+        )
+        .correlate(Shift)
+        .lateral("shift_totals")
+    )

@@ -1,0 +1,14 @@
+"""The entry point of `celery -A tillsight.worker worker` and `celery -A tillsight.worker beat`.
+
+Importing a tasks module registers its tasks and their schedules.
+"""
+
+# ruff: noqa: F401
+import tillsight.auth.tasks
+import tillsight.events.tasks
+import tillsight.live.tasks
+import tillsight.messages.tasks
+import tillsight.models
+from tillsight.core.jobs import celery_app
+
+app = celery_app
