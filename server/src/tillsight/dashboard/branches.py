@@ -12,6 +12,7 @@ from tillsight.dashboard.comparison import (
     sum_comparable_turnover,
 )
 from tillsight.dashboard.schemas import BranchSummary, BranchSummaryPage
+from tillsight.live.tills import list_silent_tills
 from tillsight.rollups.models import HourlySales
 from tillsight.rollups.queries import build_hourly_sales_filter, sum_amount
 
@@ -55,4 +56,10 @@ def list_branch_summaries(
         prev_turnover=sum((item.prev_turnover for item in items), business.zero_amount),
         receipt_count=sum(item.receipt_count for item in items),
     )
-    return BranchSummaryPage(items=items, next_cursor=None, total=total, compared_until=cutoff)
+    return BranchSummaryPage(
+        items=items,
+        next_cursor=None,
+        total=total,
+        compared_until=cutoff,
+        silent_tills=list_silent_tills(db, scope=scope, date_range=current_range),
+    )

@@ -1,4 +1,5 @@
 import datetime
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -6,6 +7,12 @@ from pydantic import Field
 from tillsight.businesses.periods import Period
 from tillsight.core.pagination import Page
 from tillsight.core.schemas import DecimalString, Schema
+from tillsight.live.schemas import TillContact
+
+SilentTills = Annotated[
+    list[TillContact],
+    Field(description="Silent tills whose sales may be missing from the figures."),
+]
 
 
 class TurnoverFigures(Schema):
@@ -56,6 +63,7 @@ class SalesSummary(TurnoverFigures):
     breakdown: TurnoverBreakdown
     days: list[DailySales]
     curve: TurnoverCurve
+    silent_tills: SilentTills
     last_sale_date: datetime.date | None = Field(
         description="Set only when the period has no receipts: the latest date that has some."
     )
@@ -68,6 +76,7 @@ class BranchSummary(TurnoverFigures):
 
 class BranchSummaryPage(Page[BranchSummary]):
     total: TurnoverFigures
+    silent_tills: SilentTills
     compared_until: datetime.datetime | None
 
 

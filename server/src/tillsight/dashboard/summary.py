@@ -20,6 +20,7 @@ from tillsight.dashboard.comparison import (
 )
 from tillsight.dashboard.schemas import SalesSummary, TurnoverBreakdown, TurnoverCurve
 from tillsight.dashboard.series import list_cumulative_turnover, list_daily_sales
+from tillsight.live.tills import list_silent_tills
 from tillsight.rollups.models import HourlySales
 from tillsight.rollups.queries import build_hourly_sales_filter, build_sales_total_columns
 
@@ -80,6 +81,7 @@ def get_sales_summary(
                 db, scope=scope, period=period, date_range=previous_range
             ),
         ),
+        silent_tills=list_silent_tills(db, scope=scope, date_range=current_range),
         last_sale_date=None if has_receipts else _find_last_sale_date(db, scope),
     )
 

@@ -7,7 +7,7 @@ from tillsight.auth.dependencies import CurrentMember, require_filtered_scope, r
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
-from tillsight.core.pagination import DEFAULT_PAGE_SIZE, LimitQuery
+from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
 from tillsight.core.schemas import TimestampInput
 from tillsight.events import service, staff_activity
 from tillsight.events.detail import get_event_detail
@@ -42,7 +42,7 @@ def list_events(
     event_type: Annotated[AuditEventType | None, Query(alias="type")] = None,
     staff_id: Annotated[UUID | None, Query(alias="staffId")] = None,
     after_sequence: Annotated[SequenceInput, Query(alias="afterSequence")] = 0,
-    cursor: str | None = None,
+    cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
 ) -> AuditEventPage:
     """List the events of the last 7 days, newest first. `since` can only shorten that period."""

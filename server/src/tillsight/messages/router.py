@@ -7,7 +7,7 @@ from tillsight.auth.dependencies import CurrentMember, require_filtered_scope, r
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
-from tillsight.core.pagination import DEFAULT_PAGE_SIZE, LimitQuery
+from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
 from tillsight.integration.dependencies import CurrentTill
 from tillsight.messages import delivery, recipients, service
 from tillsight.messages.schemas import (
@@ -30,7 +30,7 @@ def list_messages(
     db: Database,
     member: CurrentMember,
     scope: MessageScope,
-    cursor: str | None = None,
+    cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
 ) -> StaffMessagePage:
     """List the messages that the user sent, newest first."""

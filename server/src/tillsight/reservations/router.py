@@ -6,7 +6,7 @@ from tillsight.auth.dependencies import require_filtered_scope
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
-from tillsight.core.pagination import DEFAULT_PAGE_SIZE, LimitQuery
+from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
 from tillsight.core.schemas import STORABLE_TEXT, DateInput
 from tillsight.integration.batches import BatchResponse
 from tillsight.integration.dependencies import BackOfficeBusiness
@@ -33,7 +33,7 @@ def list_reservations(
     to_date: Annotated[DateInput | None, Query(alias="to")] = None,
     search: Annotated[str, Query(max_length=200), STORABLE_TEXT] = "",
     order: SortOrder = "asc",
-    cursor: str | None = None,
+    cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
 ) -> ReservationPage:
     """List reservations by time. `search` matches the guest's or the table's name."""
