@@ -147,6 +147,8 @@ def upgrade() -> None:
         sa.Column("unit", sa.Text(), nullable=True),
         sa.Column("unit_price", sa.Numeric(), nullable=True),
         sa.Column("tax_rate", sa.Numeric(), nullable=True),
+        sa.Column("allowance_amount", sa.Numeric(), nullable=True),
+        sa.Column("charge_amount", sa.Numeric(), nullable=True),
         sa.Column("line_total", sa.Numeric(), nullable=True),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_document_lines_business_id")

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 
 from tillsight.core.money import ZERO, get_minor_unit, round_half_up
-from tillsight.documents.content import MAX_AMOUNT, DocumentContent, DocumentTax
+from tillsight.documents.content import MAX_AMOUNT, DocumentAdjustment, DocumentContent, DocumentTax
 from tillsight.documents.schemas import TotalField, TotalsMismatchCheck
 
 SUM_TOLERANCE = Decimal("0.01")
@@ -16,6 +16,10 @@ def sum_amounts(amounts: Iterable[Decimal | None]) -> Decimal | None:
     """Return the sum of the amounts that are not None, or None if there are none."""
     stated_amounts = [amount for amount in amounts if amount is not None]
     return sum(stated_amounts, ZERO) if stated_amounts else None
+
+
+def sum_adjustments(adjustments: Iterable[DocumentAdjustment]) -> Decimal:
+    return sum((adjustment.amount for adjustment in adjustments), ZERO)
 
 
 def find_total_mismatches(content: DocumentContent) -> list[TotalsMismatchCheck]:
@@ -51,12 +55,12 @@ def _calculate_subtotals(content: DocumentContent) -> list[Decimal]:
     if line_sum is None:
         return []
     # UBL-TR states the subtotal before line allowances and repeats them as a document allowance.
-    return [line_sum, line_sum - _sum_adjustments(content)]
+    return [line_sum, line_sum - _calculate_net_adjustment(content)]
 
 
 def _calculate_net_totals(content: DocumentContent) -> list[Decimal]:
     subtotal = content.totals.subtotal
-    return [] if subtotal is None else [subtotal + _sum_adjustments(content)]
+    return [] if subtotal is None else [subtotal + _calculate_net_adjustment(content)]
 
 
 def _calculate_tax_totals(content: DocumentContent) -> list[Decimal]:
@@ -98,9 +102,8 @@ def _calculate_payable_totals(content: DocumentContent) -> list[Decimal]:
     ]
 
 
-def _sum_adjustments(content: DocumentContent) -> Decimal:
-    charge_total = sum((charge.amount for charge in content.totals.charges), ZERO)
-    return charge_total - sum(allowance.amount for allowance in content.totals.allowances)
+def _calculate_net_adjustment(content: DocumentContent) -> Decimal:
+    return sum_adjustments(content.totals.charges) - sum_adjustments(content.totals.allowances)
 
 
 def _verify_tax(tax: DocumentTax, minor_unit: Decimal, tolerance: Decimal) -> Decimal:

@@ -36,7 +36,11 @@ class DocLine(ContentSchema):
         default=None, description="Per unit, before tax. Can have more decimals than the currency."
     )
     tax_rate: DecimalString | None = None
-    line_total: DecimalString | None = Field(default=None, description="Before tax.")
+    allowance_amount: DecimalString | None = None
+    charge_amount: DecimalString | None = None
+    line_total: DecimalString | None = Field(
+        default=None, description="Before tax, after the line's allowance and charge."
+    )
 
 
 class DocumentTax(ContentSchema):
@@ -47,7 +51,7 @@ class DocumentTax(ContentSchema):
 
 
 class DocumentAdjustment(ContentSchema):
-    """A document-level allowance or charge."""
+    """An allowance or a charge."""
 
     reason: str | None = None
     amount: DecimalString

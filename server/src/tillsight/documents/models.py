@@ -33,6 +33,8 @@ class DocumentLine(Base):
     unit: Mapped[str | None]
     unit_price: Mapped[Decimal | None]
     tax_rate: Mapped[Decimal | None]
+    allowance_amount: Mapped[Decimal | None]
+    charge_amount: Mapped[Decimal | None]
     line_total: Mapped[Decimal | None]
 
 

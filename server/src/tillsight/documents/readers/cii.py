@@ -1,6 +1,7 @@
 """Reader for the UN/CEFACT Cross Industry Invoice, the syntax of Factur-X and ZUGFeRD 2."""
 
 from tillsight.core.money import ZERO
+from tillsight.documents.arithmetic import sum_adjustments
 from tillsight.documents.content import (
     MAX_BANK_ACCOUNT_COUNT,
     DocLine,
@@ -108,6 +109,8 @@ def _read_line(line: Element) -> DocLine:
             find_decimal(price, "ChargeAmount"), base_quantity=find_decimal(price, "BasisQuantity")
         ),
         tax_rate=find_decimal(settlement, "ApplicableTradeTax/RateApplicablePercent"),
+        allowance_amount=sum_adjustments(_read_adjustments(settlement, is_charge=False)) or None,
+        charge_amount=sum_adjustments(_read_adjustments(settlement, is_charge=True)) or None,
         line_total=None if line_type in NON_BILLED_LINE_TYPES else line_total,
     )
 

@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import TypeVar
 
 from tillsight.core.money import ZERO
+from tillsight.documents.arithmetic import sum_adjustments
 from tillsight.documents.content import DocumentAdjustment
 from tillsight.documents.readers.errors import InvalidFieldError, MissingFieldError
 from tillsight.documents.readers.xml import Element, bound_decimal, get_text, parse_decimal
@@ -106,7 +107,7 @@ def reconcile_adjustments(
     adjustments: list[DocumentAdjustment], *, stated_total: Decimal | None
 ) -> list[DocumentAdjustment]:
     """Return the non-zero `adjustments`, or one for `stated_total` if they do not sum to it."""
-    if stated_total is not None and sum(item.amount for item in adjustments) != stated_total:
+    if stated_total is not None and sum_adjustments(adjustments) != stated_total:
         adjustments = [DocumentAdjustment(amount=stated_total)]
     return [adjustment for adjustment in adjustments if adjustment.amount]
 

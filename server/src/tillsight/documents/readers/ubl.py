@@ -1,5 +1,6 @@
 """Reader for UBL 2.x: EN 16931, Peppol BIS 3, XRechnung and UBL-TR."""
 
+from tillsight.documents.arithmetic import sum_adjustments
 from tillsight.documents.content import MAX_BANK_ACCOUNT_COUNT, DocLine, DocumentContent, Party
 from tillsight.documents.enums import DocumentKind
 from tillsight.documents.readers.fields import (
@@ -9,7 +10,11 @@ from tillsight.documents.readers.fields import (
     parse_currency,
     require_field,
 )
-from tillsight.documents.readers.ubl_totals import find_monetary_total, read_totals
+from tillsight.documents.readers.ubl_totals import (
+    find_monetary_total,
+    read_adjustments,
+    read_totals,
+)
 from tillsight.documents.readers.xml import (
     Element,
     find_date,
@@ -119,5 +124,7 @@ def _read_line(line: Element) -> DocLine:
             "TaxTotal/TaxSubtotal/Percent",
             "TaxTotal/TaxSubtotal/TaxCategory/Percent",
         ),
+        allowance_amount=sum_adjustments(read_adjustments(line, is_charge=False)) or None,
+        charge_amount=sum_adjustments(read_adjustments(line, is_charge=True)) or None,
         line_total=find_decimal(line, "LineExtensionAmount"),
     )

@@ -1,7 +1,7 @@
 """The totals of a UBL document, including the conventions of UBL-TR."""
 
 from tillsight.core.money import ZERO
-from tillsight.documents.arithmetic import sum_amounts
+from tillsight.documents.arithmetic import sum_adjustments, sum_amounts
 from tillsight.documents.content import DocumentAdjustment, DocumentTax, DocumentTotals
 from tillsight.documents.readers.fields import (
     has_currency,
@@ -32,11 +32,11 @@ def read_totals(root: Element, *, currency: str | None) -> DocumentTotals:
     totals = DocumentTotals(
         subtotal=find_decimal(monetary_total, "LineExtensionAmount"),
         allowances=reconcile_adjustments(
-            _read_adjustments(root, "AllowanceCharge", is_charge=False),
+            read_adjustments(root, is_charge=False),
             stated_total=find_decimal(monetary_total, "AllowanceTotalAmount"),
         ),
         charges=reconcile_adjustments(
-            _read_adjustments(root, "AllowanceCharge", is_charge=True),
+            read_adjustments(root, is_charge=True),
             stated_total=find_decimal(monetary_total, "ChargeTotalAmount"),
         ),
         net_total=find_decimal(monetary_total, "TaxExclusiveAmount"),
@@ -64,13 +64,13 @@ def read_totals(root: Element, *, currency: str | None) -> DocumentTotals:
     return totals
 
 
-def _read_adjustments(root: Element, path: str, *, is_charge: bool) -> list[DocumentAdjustment]:
+def read_adjustments(parent: Element, *, is_charge: bool) -> list[DocumentAdjustment]:
     return [
         DocumentAdjustment(
             reason=find_text(element, "AllowanceChargeReason"),
             amount=find_decimal(element, "Amount") or ZERO,
         )
-        for element in find_elements(root, path)
+        for element in find_elements(parent, "AllowanceCharge")
         if parse_boolean(find_text(element, "ChargeIndicator")) == is_charge
     ]
 
@@ -92,9 +92,11 @@ def _apply_turkish_conventions(root: Element, totals: DocumentTotals) -> None:
         totals.tax_total = tax_sum
 
     # AllowanceTotalAmount can repeat line allowances that the subtotal already excludes.
-    line_allowances = _read_adjustments(root, "InvoiceLine/AllowanceCharge", is_charge=False)
-    line_allowance_sum = sum(allowance.amount for allowance in line_allowances)
-    allowance_sum = sum(allowance.amount for allowance in totals.allowances)
+    line_allowance_sum = sum(
+        sum_adjustments(read_adjustments(line, is_charge=False))
+        for line in find_elements(root, "InvoiceLine")
+    )
+    allowance_sum = sum_adjustments(totals.allowances)
     if totals.subtotal == totals.net_total and allowance_sum == line_allowance_sum:
         totals.allowances = []
 
@@ -104,6 +106,6 @@ def _apply_turkish_conventions(root: Element, totals: DocumentTotals) -> None:
         for reason, path in SHIPMENT_CHARGE_PATHS.items()
         if (amount := find_decimal(root, path))
     ]
-    shipment_sum = sum(charge.amount for charge in shipment_charges)
+    shipment_sum = sum_adjustments(shipment_charges)
     if totals.subtotal and totals.subtotal - allowance_sum + shipment_sum == totals.net_total:
         totals.charges = totals.charges or shipment_charges

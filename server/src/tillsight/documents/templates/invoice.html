@@ -22,7 +22,7 @@
   <div style="font-weight:600">{{ value }}</div>
 </div>
 {% endmacro %}
-{% macro render_line(name, quantity, price, tax, amount, style) %}
+{% macro render_line(name, quantity, price, tax, amount, style, adjustments=()) %}
 <div class="unbroken" style="{{ wrapping_row }}padding:8px 0;{{ style }}">
   <div style="{{ flex(3, 220) }}font-weight:600">{{ name }}</div>
   <div style="{{ row }}{{ flex(1, 280) }}">
@@ -31,6 +31,9 @@
     <div style="{{ flex(3, 0) }}text-align:right">{{ tax }}</div>
     <div style="{{ flex(7, 0) }}text-align:right">{{ amount }}</div>
   </div>
+  {% for label, adjustment in adjustments if adjustment %}
+  <div style="{{ muted }}width:100%;text-align:right">{{ label }} {{ format_amount(adjustment) }}</div>
+  {% endfor %}
 </div>
 {% endmacro %}
 {% macro render_total(label, amount, style) %}
@@ -95,6 +98,7 @@
     "" if line.tax_rate is none else format_number(line.tax_rate) ~ "%",
     format_amount(line.line_total),
     rule ~ "#e2ded9",
+    [("after an allowance of", line.allowance_amount), ("with a charge of", line.charge_amount)],
   ) }}
   {% endfor %}
   <div class="unbroken" style="{{ wrapping_row }}margin-top:12px">
