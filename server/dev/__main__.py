@@ -37,13 +37,16 @@ def serve_demo(
         bool, typer.Option(help="Seed a database that is dropped at exit.")
     ] = False,
     history_days: HistoryDaysOption = DEFAULT_HISTORY_DAYS,
+    simulator: Annotated[bool, typer.Option(help="Run the till simulator.")] = True,
 ) -> None:
-    """Run the server's processes."""
+    """Run the API, the worker with its scheduler, and the till simulator."""
     with ExitStack() as stack:
         if temporary:
             stack.enter_context(use_temporary_database("tillsight_temporary"))
             seed_demo(history_days=history_days)
-        run_processes(build_commands(host=host, port=port, reload=not temporary))
+        run_processes(
+            build_commands(host=host, port=port, reload=not temporary, simulator=simulator)
+        )
 
 
 @app.command("check-migrations")

@@ -10,13 +10,17 @@ POLL_INTERVAL_SECONDS = 0.2
 SHUTDOWN_TIMEOUT_SECONDS = 8
 
 
-def build_commands(*, host: str, port: int, reload: bool) -> list[list[str]]:
+def build_commands(*, host: str, port: int, reload: bool, simulator: bool) -> list[list[str]]:
     """Return the arguments of `python -m` for each process."""
-    api_command = ["uvicorn", "tillsight.main:create_app", "--factory", "--log-level", "warning"]
+    api_command = ["uvicorn", "dev.app:create_dev_app", "--factory", "--log-level", "warning"]
     api_command += ["--host", host, "--port", str(port)]
     if reload:
         api_command += ["--reload", "--reload-dir", "src"]
-    return [api_command]
+    commands = [api_command, ["dev.worker"]]
+    if simulator:
+        api_host = "127.0.0.1" if host == "0.0.0.0" else host
+        commands.append(["dev.simulator", f"http://{api_host}:{port}"])
+    return commands
 
 
 def run_processes(commands: list[list[str]]) -> None:

@@ -1,5 +1,7 @@
 """Fixtures shared by all tests. Each pytest process owns a database and a Redis namespace."""
 
+from datetime import UTC, datetime, timedelta
+
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import HealthCheck, settings
@@ -70,3 +72,25 @@ def till(client, branch):
 @pytest.fixture
 def back_office(client, business):
     return ApiClient(client, factories.create_back_office_key(business))
+
+
+@pytest.fixture
+def other_branch(business):
+    return factories.create_branch(business, "Other")
+
+
+@pytest.fixture
+def other_till(client, other_branch):
+    return TillClient(client, factories.create_till_key(other_branch))
+
+
+@pytest.fixture
+def branch_supervisor(client, business, branch):
+    """A user whose grants cover `branch` but not `other_branch`."""
+    token = factories.create_access_token(business, role="supervisor", branches=[branch])
+    return ApiClient(client, token)
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    return lambda **offset: time_machine.move_to(datetime.now(UTC) + timedelta(**offset))

@@ -10,6 +10,7 @@ from sqlalchemy import func, select
 
 from dev.seed.businesses import DemoBranch
 from dev.seed.receipts import generate_day_receipts
+from tillsight.businesses.models import Till
 from tillsight.businesses.periods import ONE_DAY, DateRange
 from tillsight.cli.support import error_console
 from tillsight.core.clock import get_current_time
@@ -18,6 +19,7 @@ from tillsight.sales.calculation import build_receipt_draft
 from tillsight.sales.drafts import ReceiptSource
 from tillsight.sales.ingestion import store_receipts
 from tillsight.sales.models import Receipt
+from tillsight.sales.schemas import ReceiptInput
 
 DAYS_PER_TRANSACTION = 14
 
@@ -41,6 +43,22 @@ def seed_sales(branches: Sequence[DemoBranch], *, history_days: int) -> None:
                 future.result()
 
 
+def select_till_receipts(
+    demo: DemoBranch,
+    till: Till,
+    receipts_by_day: Sequence[list[ReceiptInput]],
+    start_time: datetime,
+    end_time: datetime,
+) -> list[ReceiptInput]:
+    """Return the share of `till` in the receipts closed after `start_time` until `end_time`."""
+    return [
+        receipt
+        for receipts in receipts_by_day
+        for receipt in receipts[demo.tills.index(till) :: len(demo.tills)]
+        if receipt.closed_at and start_time < receipt.closed_at <= end_time
+    ]
+
+
 def _find_latest_closing_time(demo: DemoBranch) -> datetime | None:
     with open_transaction() as db:
         return db.scalar(
@@ -57,12 +75,12 @@ def _store_days(
         generate_day_receipts(demo.profile, business=demo.business, day=day) for day in days
     ]
     with open_transaction() as db:
-        for till_index, till in enumerate(demo.tills):
+        for till in demo.tills:
             drafts = [
                 build_receipt_draft(receipt, business=demo.business)
-                for receipts in receipts_by_day
-                for receipt in receipts[till_index :: len(demo.tills)]
-                if receipt.closed_at and start_time < receipt.closed_at <= end_time
+                for receipt in select_till_receipts(
+                    demo, till, receipts_by_day, start_time, end_time
+                )
             ]
             source = ReceiptSource(
                 business=demo.business, branch_id=till.branch_id, till_id=till.id

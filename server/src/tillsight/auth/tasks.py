@@ -6,10 +6,9 @@ from tillsight.auth.models import AttemptCounter, RefreshToken, UserSession
 from tillsight.auth.sessions import SESSION_IDLE_TIMEOUT, build_active_session_filter
 from tillsight.core.clock import get_current_time
 from tillsight.core.database import open_transaction
-from tillsight.core.jobs import celery_app, schedule_task
+from tillsight.core.jobs import schedule_task
 
 
-@celery_app.task
 def delete_expired_credentials() -> None:
     """Delete expired attempt counters, revoked and idle sessions, and old refresh tokens."""
     now = get_current_time()
@@ -27,4 +26,4 @@ def delete_expired_credentials() -> None:
         )
 
 
-schedule_task(delete_expired_credentials.name, interval=timedelta(hours=1))
+schedule_task(delete_expired_credentials, interval=timedelta(hours=1))

@@ -1,18 +1,16 @@
 """The Celery application. Tasks are idempotent: a task whose worker dies is delivered again."""
 
+from collections.abc import Callable
 from datetime import timedelta
 
 from celery import Celery
 
 from tillsight.core.settings import get_settings
 
-beat_schedule: dict[str, dict[str, object]] = {}
-
 
 def build_celery_configuration() -> dict[str, object]:
     settings = get_settings()
     return {
-        "beat_schedule": beat_schedule,
         "broker_url": settings.redis_url,
         "broker_transport_options": {
             "global_keyprefix": f"{settings.redis_namespace}:",
@@ -32,10 +30,11 @@ celery_app = Celery("tillsight")
 celery_app.add_defaults(build_celery_configuration)
 
 
-def schedule_task(task_name: str, *, interval: timedelta) -> None:
-    """Run a task every `interval`. A run that is still queued when the next is due is dropped."""
-    beat_schedule[task_name] = {
-        "task": task_name,
-        "schedule": interval,
-        "options": {"expires": interval.total_seconds()},
-    }
+def schedule_task(function: Callable[[], None], *, interval: timedelta) -> None:
+    """Register `function` as a task that runs every `interval`.
+
+    A run that is still queued when the next one is due is dropped.
+    """
+    name, seconds = f"{function.__module__}.{function.__name__}", interval.total_seconds()
+    celery_app.task(name=name)(function)
+    celery_app.add_periodic_task(seconds, celery_app.signature(name), name=name, expires=seconds)

@@ -3,12 +3,11 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from tillsight.core.database import open_transaction
-from tillsight.core.jobs import celery_app, schedule_task
+from tillsight.core.jobs import schedule_task
 from tillsight.events.models import AuditEvent, EventRead
 from tillsight.events.service import get_window_start
 
 
-@celery_app.task
 def delete_expired_read_state() -> None:
     """Delete the read state of the events that are no longer listed. The events remain."""
     with open_transaction() as db:
@@ -19,4 +18,4 @@ def delete_expired_read_state() -> None:
         )
 
 
-schedule_task(delete_expired_read_state.name, interval=timedelta(hours=1))
+schedule_task(delete_expired_read_state, interval=timedelta(hours=1))

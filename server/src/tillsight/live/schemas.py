@@ -5,7 +5,6 @@ from uuid import UUID
 from pydantic import Field
 
 from tillsight.businesses.schemas import ExternalReference
-from tillsight.core.money import ZERO
 from tillsight.core.pagination import Page
 from tillsight.core.schemas import (
     DecimalString,
@@ -39,7 +38,7 @@ class ShiftInput(VersionedRecord):
     staff: ExternalReference | None = None
     opened_at: TimestampInput
     closed_at: TimestampInput | None = None
-    opening_float: NonNegativeDecimalInput = ZERO
+    opening_float: NonNegativeDecimalInput | None = None
     counted_cash: NonNegativeDecimalInput | None = None
 
 

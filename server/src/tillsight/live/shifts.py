@@ -1,3 +1,4 @@
+from pydantic.alias_generators import to_camel
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 from sqlalchemy.sql.selectable import LateralFromClause
@@ -17,35 +18,34 @@ from tillsight.sales.models import Receipt
 
 
 def store_shift(db: Session, *, business: Business, till: Till, record: ShiftInput) -> RecordStatus:
-    """Create or update a shift. A lower version, or a late opening record, changes nothing."""
+    """Create or update a shift. An omitted field keeps its stored value."""
     if record.closed_at and record.closed_at < record.opened_at:
         raise InvalidInputError(f"closedAt {record.closed_at} precedes openedAt {record.opened_at}")
-    minor_unit = business.minor_unit
-    opening_float = validate_amount(
-        record.opening_float, name="openingFloat", minor_unit=minor_unit
-    )
-    counted_cash = record.counted_cash
-    if counted_cash is not None:
-        counted_cash = validate_amount(counted_cash, name="countedCash", minor_unit=minor_unit)
+    values = record.model_dump(include={"version", "opened_at", "closed_at"}, exclude_none=True)
+    amounts = record.model_dump(include={"opening_float", "counted_cash"}, exclude_none=True)
+    for name, amount in amounts.items():
+        values[name] = validate_amount(amount, name=to_camel(name), minor_unit=business.minor_unit)
+    if record.staff:
+        values["staff_id"] = resolve_staff_id(db, business_id=business.id, staff=record.staff)
 
     key = till.build_record_key(record.external_id)
     stored = db.scalar(select(Shift).filter_by(**key))
-    if stored and (record.version < stored.version or (stored.closed_at and not record.closed_at)):
-        return RecordStatus.UNCHANGED
-    values: dict[str, object] = {
-        "version": record.version,
-        "opened_at": record.opened_at,
-        "closed_at": record.closed_at,
-    }
-    # An omitted field keeps its stored value: a closing record need not repeat the float.
-    if stored is None or "opening_float" in record.model_fields_set:
-        values["opening_float"] = opening_float
-    if counted_cash is not None:
-        values["counted_cash"] = counted_cash
-    if record.staff:
-        values["staff_id"] = resolve_staff_id(db, business_id=business.id, staff=record.staff)
+    if stored is None:
+        values.setdefault("opening_float", business.zero_amount)
+    elif _is_outdated(record, stored):
+        # An opening record that arrives after the closing record supplies what that one omitted.
+        missing_names = {
+            name for name in ("opening_float", "staff_id") if not getattr(stored, name)
+        }
+        values = {name: values[name] for name in missing_names & values.keys()}
     _, status = upsert_row(db, model=Shift, key=key, values=values)
     return status
+
+
+def _is_outdated(record: ShiftInput, stored: Shift) -> bool:
+    if record.version != stored.version:
+        return record.version < stored.version
+    return stored.closed_at is not None and record.closed_at is None
 
 
 def build_shift_totals(business: Business) -> LateralFromClause:

@@ -7,7 +7,7 @@ from sqlalchemy import or_, select
 from tillsight.businesses.models import Business, Till
 from tillsight.core.clock import get_current_time
 from tillsight.core.database import open_transaction
-from tillsight.core.jobs import celery_app, schedule_task
+from tillsight.core.jobs import schedule_task
 from tillsight.live import updates
 from tillsight.live.tables import RESERVATION_GRACE_PERIOD, RESERVATION_LEAD_TIME
 from tillsight.live.tills import SILENCE_TIMEOUT
@@ -18,7 +18,6 @@ CHECK_INTERVAL = timedelta(minutes=1)
 LOOKBACK = 2 * CHECK_INTERVAL
 
 
-@celery_app.task
 def publish_silent_tills() -> None:
     """Publish the tills that have just exceeded SILENCE_TIMEOUT."""
     threshold = get_current_time() - SILENCE_TIMEOUT
@@ -33,7 +32,6 @@ def publish_silent_tills() -> None:
             updates.publish_sales(db, business_id=business.id, branch_id=till.branch_id)
 
 
-@celery_app.task
 def publish_reserved_tables() -> None:
     """Publish the tables whose reservation has just become upcoming or overdue."""
     now = get_current_time()
@@ -48,5 +46,5 @@ def publish_reserved_tables() -> None:
             updates.publish_tables(db, business=business, branch_id=branch_id, table_ids=[table_id])
 
 
-schedule_task(publish_silent_tills.name, interval=CHECK_INTERVAL)
-schedule_task(publish_reserved_tables.name, interval=CHECK_INTERVAL)
+schedule_task(publish_silent_tills, interval=CHECK_INTERVAL)
+schedule_task(publish_reserved_tables, interval=CHECK_INTERVAL)

@@ -1,0 +1,20 @@
+"""The worker's development entry point: a thread pool with an embedded scheduler."""
+
+from tillsight.worker import app
+
+WORKER_ARGUMENTS = [
+    "--quiet",
+    "worker",
+    "--loglevel=warning",
+    "--pool=threads",
+    "--concurrency=2",
+    "--without-gossip",
+    "--without-mingle",
+    "--without-heartbeat",
+    "--beat",
+    # The base scheduler keeps its state in memory instead of a file.
+    "--scheduler=celery.beat:Scheduler",
+]
+
+if __name__ == "__main__":
+    app.worker_main(WORKER_ARGUMENTS)
