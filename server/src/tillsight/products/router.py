@@ -95,6 +95,7 @@ def ingest_products(
     db: Database, business: BackOfficeBusiness, body: ProductBatch
 ) -> BatchResponse:
     """Create or update products, idempotently on `externalId`."""
+    service.lock_catalogue(db, business_id=business.id)
     return process_records(
         db,
         raw_records=body.products,

@@ -11,12 +11,18 @@ from sqlalchemy.orm import Session
 from tillsight.businesses.models import Business
 from tillsight.businesses.references import get_or_create_ids
 from tillsight.core.clock import get_current_time
+from tillsight.core.database import acquire_advisory_lock
 from tillsight.core.errors import ConflictError, InvalidInputError
 from tillsight.core.money import validate_amount
 from tillsight.integration.batches import RecordStatus
 from tillsight.products.models import PriceChange, PriceChangeSource, Product
 from tillsight.products.queries import get_product
 from tillsight.products.schemas import PriceChangeRequest, ProductInput
+
+
+def lock_catalogue(db: Session, *, business_id: UUID) -> None:
+    """Serialize the transactions that lock several products, which could otherwise deadlock."""
+    acquire_advisory_lock(db, name=f"catalogue:{business_id}")
 
 
 def set_price(

@@ -1,6 +1,6 @@
 """The single write path for receipts: tills, imports and the demo seed all use it."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -66,7 +66,7 @@ def store_receipts(
     """Store `drafts` idempotently, update the rollups, and return one result per draft."""
     # Serialize batches of one source, so a concurrent resend reads the first one's rows.
     acquire_advisory_lock(db, name=f"receipt-source:{source.id}")
-    plan = WritePlan(_load_states(db, source=source, drafts=drafts))
+    plan = WritePlan(load_receipt_states(db, source=source, drafts=drafts))
     closed_ids_before = plan.get_closed_ids()
     results = [plan.apply_draft(draft) for draft in drafts]
     closed_ids_after = plan.get_closed_ids()
@@ -83,10 +83,31 @@ def store_receipts(
     return results
 
 
-def _load_states(
+def revert_receipts(
+    db: Session, *, business_id: UUID, deleted_ids: Collection[UUID], restored_ids: Collection[UUID]
+) -> None:
+    """Delete `deleted_ids`, undo the cancellation of `restored_ids`, and update the rollups."""
+    cancelled_ids = _filter_by_status(db, restored_ids, ReceiptStatus.CANCELLED)
+    closed_ids = _filter_by_status(db, deleted_ids, ReceiptStatus.CLOSED)
+    persistence.revert_cancellations(db, receipt_ids=cancelled_ids)
+    update_rollups(db, business_id=business_id, added_ids=cancelled_ids, removed_ids=closed_ids)
+    persistence.delete_receipts(db, receipt_ids=deleted_ids)
+
+
+def _filter_by_status(
+    db: Session, receipt_ids: Collection[UUID], status: ReceiptStatus
+) -> Sequence[UUID]:
+    statement = select(Receipt.id).where(build_any_filter(Receipt.id, receipt_ids))
+    return db.scalars(statement.filter_by(status=status)).all()
+
+
+def load_receipt_states(
     db: Session, *, source: ReceiptSource, drafts: Sequence[ReceiptDraft]
 ) -> dict[str, ReceiptState]:
-    statement = select(Receipt.__table__).where(
+    """Return the stored state of each of `drafts` that exists, by external id."""
+    identity_columns = (Receipt.id, Receipt.external_id, Receipt.version, Receipt.status)
+    share_columns = (Receipt.cash_amount, Receipt.card_amount, Receipt.other_amount)
+    statement = select(*identity_columns, Receipt.total_amount, *share_columns).where(
         Receipt.source_id == source.id,
         build_any_filter(Receipt.external_id, [draft.external_id for draft in drafts]),
     )

@@ -25,8 +25,9 @@ class LineProduct:
 def resolve_line_products(
     db: Session, *, business: Business, lines: Sequence[LineDraft]
 ) -> dict[str, LineProduct]:
-    """Map each line's SKU to its product. An unknown SKU is created from its last line."""
-    lines_by_sku = {line.sku: line for line in lines}
+    """Map each line's SKU to its product. An unknown SKU is created from its last named line."""
+    named_lines = [line for line in lines if line.name != line.sku]
+    lines_by_sku = {line.sku: line for line in (*lines, *named_lines)}
     values_by_sku = {
         sku: {
             "name": line.name,

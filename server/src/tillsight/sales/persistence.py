@@ -51,6 +51,21 @@ def update_statuses(db: Session, *, drafts_by_id: DraftsById) -> None:
             )
 
 
+def revert_cancellations(db: Session, *, receipt_ids: Collection[UUID]) -> None:
+    db.execute(
+        update(Receipt)
+        .where(build_any_filter(Receipt.id, receipt_ids))
+        .values(
+            version=Receipt.version - 1, status=ReceiptStatus.CLOSED, updated_at=get_current_time()
+        )
+    )
+    db.execute(
+        update(ReceiptLine)
+        .where(build_any_filter(ReceiptLine.receipt_id, receipt_ids))
+        .values(is_counted=ReceiptLine.status != LineStatus.DELETED)
+    )
+
+
 def _build_receipt_rows(
     db: Session, source: ReceiptSource, drafts_by_id: DraftsById
 ) -> Iterator[dict[str, object]]:

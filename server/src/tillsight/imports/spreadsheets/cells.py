@@ -1,0 +1,51 @@
+"""Cell values and their conversion to text. Parsers raise CellError with the cause."""
+
+import re
+import unicodedata
+from datetime import datetime, time
+from decimal import Decimal
+from functools import lru_cache
+
+Cell = str | Decimal | datetime | time
+"""CSV cells are always text. An empty cell is the empty string."""
+
+CACHE_SIZE = 8192
+MAX_TEXT_LENGTH = 200
+CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u200b\ufeff\ud800-\udfff]")
+LATIN_ACCENTS = re.compile("[\u0300-\u036f]")
+ASCII_PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~]")
+FLOAT_IDENTIFIER = re.compile(r"([0-9]+)[.,]00?")
+EXPONENT_IDENTIFIER = re.compile(r"([0-9])(?:[.,]([0-9]+))?[Ee]\+([0-9]{1,2})")
+
+
+class CellError(Exception):
+    """The message continues the sentence that starts with the cell's value."""
+
+
+def format_cell(cell: Cell) -> str:
+    """Return `cell` as NFC text with single spaces and no control characters."""
+    text = f"{cell:f}" if isinstance(cell, Decimal) else str(cell)
+    return " ".join(CONTROL_CHARACTERS.sub(" ", unicodedata.normalize("NFC", text)).split())
+
+
+@lru_cache(CACHE_SIZE)
+def fold_text(text: str) -> str:
+    """Return a comparison key that ignores case, width, accents and punctuation."""
+    unaccented_text = LATIN_ACCENTS.sub("", unicodedata.normalize("NFKD", text))
+    # upper() also maps the Turkish dotless i to I.
+    return " ".join(ASCII_PUNCTUATION.sub(" ", unaccented_text).upper().casefold().split())
+
+
+def parse_identifier(cell: Cell) -> str:
+    """Return an identifier without the number formatting that a spreadsheet applied to it."""
+    text = format_cell(cell)
+    if len(text) > MAX_TEXT_LENGTH:
+        raise CellError(f"is longer than {MAX_TEXT_LENGTH} characters")
+    if match := FLOAT_IDENTIFIER.fullmatch(text):
+        return match[1]
+    if match := EXPONENT_IDENTIFIER.fullmatch(text):
+        first_digit, other_digits, exponent = match.groups("")
+        if len(other_digits) != int(exponent):
+            raise CellError("has lost digits to exponent notation; export the column as text")
+        return first_digit + other_digits
+    return text
