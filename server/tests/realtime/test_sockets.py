@@ -14,6 +14,7 @@ from tests.support.operations import (
     format_relative_time,
     send_event,
     send_message,
+    send_records,
     send_reservation,
     send_shift,
 )
@@ -67,6 +68,15 @@ def test_moved_receipt_updates_both_tables(connect_socket, owner, till):
 
     updates = [socket.wait_for_event("table:update") for _ in range(2)]
     assert select_fields(updates, "name", "state") == [("T1", "free"), ("T2", "open")]
+
+
+def test_each_table_of_a_batch_is_published(owner_socket, back_office, branch):
+    tables = [{**table, "branchId": str(branch.id)} for table in (TABLE, SECOND_TABLE)]
+
+    send_records(back_office, "tables", *tables)
+
+    updates = [owner_socket.wait_for_event("table:update") for _ in range(2)]
+    assert select_fields(updates, "name") == [("T1",), ("T2",)]
 
 
 def test_upcoming_reservation_is_published(owner_socket, back_office, branch):

@@ -18,16 +18,24 @@ from tillsight.live.tills import SILENCE_TIMEOUT, list_tills
 from tillsight.realtime.publisher import EventName, RealtimeEvent, publish_after_commit
 from tillsight.realtime.rooms import list_branch_rooms
 
+QUEUED_TABLE_IDS_KEY = "queued_table_ids"
+
 
 def publish_tables(
     db: Session, *, business: Business, branch_id: UUID, table_ids: Iterable[UUID | None]
 ) -> None:
-    """Publish each of `table_ids` once. None, the value of a record with no table, is skipped."""
-    if unique_ids := {table_id for table_id in table_ids if table_id}:
+    """Publish each of `table_ids`. None, the value of a record with no table, is skipped.
+
+    Calls within one transaction share a set of ids, so a batch loads each branch only once.
+    """
+    new_ids = {table_id for table_id in table_ids if table_id}
+    queued_ids = db.info.setdefault((QUEUED_TABLE_IDS_KEY, branch_id), set())
+    if new_ids and not queued_ids:
         load_tables = partial(
-            list_table_updates, business=business, branch_id=branch_id, table_ids=unique_ids
+            list_table_updates, business=business, branch_id=branch_id, table_ids=queued_ids
         )
         _publish_items(db, EventName.TABLE_UPDATE, business, branch_id, load_tables)
+    queued_ids.update(new_ids)
 
 
 def publish_takeaway_orders(
