@@ -1,6 +1,7 @@
 """Imports every model module, so that `Base.metadata` describes the whole schema."""
 
 # ruff: noqa: F401
+import tillsight.accounts.models
 import tillsight.auth.models
 import tillsight.businesses.models
 import tillsight.documents.models
@@ -8,6 +9,7 @@ import tillsight.events.models
 import tillsight.imports.models
 import tillsight.integration.models
 import tillsight.live.models
+import tillsight.mail.models
 import tillsight.messages.models
 import tillsight.products.models
 import tillsight.reservations.models

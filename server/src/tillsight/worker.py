@@ -4,9 +4,11 @@ Importing a tasks module registers its tasks and their schedules.
 """
 
 # ruff: noqa: F401
+import tillsight.accounts.tasks
 import tillsight.auth.tasks
 import tillsight.events.tasks
 import tillsight.live.tasks
+import tillsight.mail.tasks
 import tillsight.messages.tasks
 import tillsight.models
 from tillsight.core.jobs import celery_app

@@ -59,6 +59,9 @@ def list_branch_summaries(
     return BranchSummaryPage(
         items=items,
         next_cursor=None,
+        period=period,
+        from_date=current_range.start,
+        to_date=current_range.end,
         total=total,
         compared_until=cutoff,
         silent_tills=list_silent_tills(db, scope=scope, date_range=current_range),

@@ -47,11 +47,14 @@ class TurnoverCurve(Schema):
     previous: list[DecimalString]
 
 
-class SalesSummary(TurnoverFigures):
-    branch_id: UUID | None
+class PeriodRange(Schema):
     period: Period
     from_date: datetime.date = Field(alias="from")
     to_date: datetime.date = Field(alias="to")
+
+
+class SalesSummary(TurnoverFigures, PeriodRange):
+    branch_id: UUID | None
     cash: DecimalString
     card: DecimalString
     other: DecimalString
@@ -74,7 +77,7 @@ class BranchSummary(TurnoverFigures):
     name: str
 
 
-class BranchSummaryPage(Page[BranchSummary]):
+class BranchSummaryPage(Page[BranchSummary], PeriodRange):
     total: TurnoverFigures
     silent_tills: SilentTills
     compared_until: datetime.datetime | None
