@@ -12,7 +12,7 @@ from tillsight.documents.content import DocumentContent, Party
 from tillsight.documents.enums import DocumentKind
 from tillsight.documents.models import Document
 from tillsight.documents.normalization import build_match_key
-from tillsight.documents.persistence import build_document
+from tillsight.documents.persistence import DocumentDraft, build_document_draft
 from tillsight.documents.records import DocLineInput, DocumentInput, build_record_content
 
 EXTERNAL_ID_PREFIX = "demo:"
@@ -80,26 +80,29 @@ def build_delivery_content(
     )
 
 
-def build_delivery_document(delivery: Delivery, content: DocumentContent) -> Document:
-    document = build_document(
+def build_delivery_draft(delivery: Delivery, content: DocumentContent) -> DocumentDraft:
+    draft = build_document_draft(
         content,
         business_id=delivery.branch.business.id,
         branch_id=delivery.branch.branch.id,
         counterparty_key=build_match_key(delivery.partner.name),
     )
-    document.external_id = f"{EXTERNAL_ID_PREFIX}{content.number}:{content.date}"
-    document.counterparty_type = delivery.partner.type
-    return document
+    draft.document.external_id = f"{EXTERNAL_ID_PREFIX}{content.number}:{content.date}"
+    draft.document.counterparty_type = delivery.partner.type
+    return draft
 
 
-def build_supplier_invoice(delivery: Delivery, *, total_error: Decimal = Decimal(0)) -> Document:
+def build_invoice_draft(delivery: Delivery, *, total_error: Decimal = Decimal(0)) -> DocumentDraft:
     """Return a pending supplier invoice, linked to an e-invoice if the supplier sends those."""
     sends_e_invoices = delivery.partner.sends_e_invoices
     kind = DocumentKind.E_INVOICE if sends_e_invoices else DocumentKind.SUPPLIER_INVOICE
     content = build_delivery_content(delivery, kind)
     content = replace(content, total=(content.total or 0) + total_error)
-    document = build_delivery_document(delivery, content)
-    return document.derived_document or document
+    return build_delivery_draft(delivery, content)
+
+
+def get_supplier_invoice(draft: DocumentDraft) -> Document:
+    return draft.document.derived_document or draft.document
 
 
 def _calculate_price(item: TradeItem, day: date) -> Decimal:

@@ -15,9 +15,10 @@ from dev.seed.deliveries import (
     EXTERNAL_ID_PREFIX,
     Delivery,
     build_delivery_content,
-    build_delivery_document,
-    build_supplier_invoice,
+    build_delivery_draft,
+    build_invoice_draft,
     generate_delivery,
+    get_supplier_invoice,
 )
 from dev.seed.flagged_invoices import FLAGGED_SERIAL_DIGIT, build_flagged_invoices
 from dev.seed.receipts import build_staff_reference
@@ -29,6 +30,7 @@ from tillsight.businesses.periods import ONE_DAY, DateRange
 from tillsight.businesses.references import resolve_references
 from tillsight.documents.enums import CounterpartyType, DocumentKind, DocumentStatus
 from tillsight.documents.models import Document
+from tillsight.documents.persistence import DocumentDraft, insert_documents
 
 # Long enough for every supplier to have an approved invoice and every kind to occur.
 MIN_HISTORY_DAYS = 35
@@ -59,12 +61,16 @@ def seed_documents(db: Session, demo: DemoBusiness, *, history_days: int) -> Non
     latest_flagged_date = _find_latest_date(
         db, demo, Document.number.endswith(str(FLAGGED_SERIAL_DIGIT))
     )
-    for day in DateRange((latest_date or history_start) + ONE_DAY, context.today).list_dates():
-        for branch in demo.branches:
-            for partner in PARTNERS:
-                db.add_all(_generate_day_documents(context, branch, partner, day))
+    drafts = [
+        draft
+        for day in DateRange((latest_date or history_start) + ONE_DAY, context.today).list_dates()
+        for branch in demo.branches
+        for partner in PARTNERS
+        for draft in _generate_day_documents(context, branch, partner, day)
+    ]
     if context.today - (latest_flagged_date or history_start) >= FLAGGED_INVOICE_INTERVAL:
-        db.add_all(build_flagged_invoices(demo, today=context.today))
+        drafts.extend(build_flagged_invoices(demo, today=context.today))
+    insert_documents(db, drafts=drafts)
 
 
 def _load_context(db: Session, demo: DemoBusiness) -> SeedContext:
@@ -93,7 +99,7 @@ def _find_latest_date(
 
 def _generate_day_documents(
     context: SeedContext, branch: DemoBranch, partner: TradePartner, day: date
-) -> Iterator[Document]:
+) -> Iterator[DocumentDraft]:
     weekday = partner.weekdays_by_branch.get(branch.profile.code)
     if weekday == (day + ORDER_LEAD_TIME).weekday():
         delivery = generate_delivery(branch, partner, day + ORDER_LEAD_TIME, serial_digit=weekday)
@@ -117,8 +123,9 @@ def _is_scheduled(day: date, *, interval_weeks: int) -> bool:
 
 def _build_staff_document(
     context: SeedContext, delivery: Delivery, kind: DocumentKind, note: str | None = None
-) -> Document:
-    document = build_delivery_document(delivery, build_delivery_content(delivery, kind, note=note))
+) -> DocumentDraft:
+    draft = build_delivery_draft(delivery, build_delivery_content(delivery, kind, note=note))
+    document = draft.document
     document.in_field = delivery.partner.type is CounterpartyType.CUSTOMER
     staff_names = (
         FIELD_STAFF_NAMES if document.in_field else delivery.branch.profile.staff_names[:1]
@@ -127,12 +134,12 @@ def _build_staff_document(
     document.staff_id = context.staff_ids[staff.external_id]
     if context.today - delivery.day > OPEN_DURATION:
         document.status = DocumentStatus.CLOSED
-    return document
+    return draft
 
 
 def _build_correction(
     context: SeedContext, delivery: Delivery, kind: DocumentKind, reasons: tuple[str, ...]
-) -> Document:
+) -> DocumentDraft:
     """Return a return or a cancellation of a few units of one line."""
     random = Random(f"{kind}:{delivery.serial_number}")
     line = random.choice(delivery.lines).model_copy(update={"qty": Decimal(random.randint(1, 2))})
@@ -140,10 +147,11 @@ def _build_correction(
     return _build_staff_document(context, partial_delivery, kind, random.choice(reasons))
 
 
-def _build_invoice(context: SeedContext, delivery: Delivery) -> Document:
-    invoice = build_supplier_invoice(delivery)
+def _build_invoice(context: SeedContext, delivery: Delivery) -> DocumentDraft:
+    draft = build_invoice_draft(delivery)
+    invoice = get_supplier_invoice(draft)
     if context.today - delivery.day <= OPEN_DURATION:
-        return invoice
+        return draft
     random = Random(invoice.number)
     is_rejected = _is_scheduled(delivery.day, interval_weeks=REJECTION_INTERVAL_WEEKS)
     invoice.status = DocumentStatus.REJECTED if is_rejected else DocumentStatus.APPROVED
@@ -152,4 +160,4 @@ def _build_invoice(context: SeedContext, delivery: Delivery) -> Document:
     invoice.decided_at = delivery.branch.business.calendar.get_instant(
         delivery.day + ONE_DAY, time(random.randint(8, 18), random.randrange(60))
     )
-    return invoice
+    return draft

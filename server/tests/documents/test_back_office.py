@@ -43,6 +43,19 @@ def test_changed_lines_replace_the_stored_ones(owner, back_office, create_docume
     assert select_fields(owner.get_json(path)["lines"], "productName") == [("Cod",)]
 
 
+def test_one_batch_can_repeat_an_external_id(back_office):
+    records = [RECORD, RECORD, {**RECORD, "lines": RENAMED_LINES}, RECORD]
+
+    results = back_office.post_json("/integration/documents", {"documents": records})["results"]
+
+    assert [result["status"] for result in results] == [
+        "created",
+        "unchanged",
+        "updated",
+        "updated",
+    ]
+
+
 def test_retry_does_not_revert_a_decision(owner, back_office, create_document):
     path = create_document(**RECORD)
     owner.post_json(f"{path}/reject", {"reason": "Too high"})

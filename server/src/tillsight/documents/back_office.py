@@ -11,8 +11,8 @@ from tillsight.documents.enums import DocumentStatus, get_initial_status
 from tillsight.documents.models import Document
 from tillsight.documents.persistence import (
     build_content_values,
-    build_line_rows,
-    read_line_rows,
+    read_lines,
+    replace_lines,
     resolve_counterparty_key,
 )
 from tillsight.documents.records import DocumentInput, build_record_content
@@ -48,12 +48,9 @@ def store_document_record(
         values |= {"status": status, "reject_reason": record.reject_reason}
 
     document, record_status = upsert_row(db, model=Document, key=key, values=values)
-    if record_status is RecordStatus.UNCHANGED and read_line_rows(document) == content.lines:
+    if record_status is RecordStatus.UNCHANGED and read_lines(document) == content.lines:
         return RecordStatus.UNCHANGED
     if decided_at:
         raise ConflictError(f"invoice was decided at {decided_at.isoformat()} and is read-only")
-    document.lines = build_line_rows(
-        content, business_id=business.id, counterparty_key=counterparty_key
-    )
-    db.flush()
+    replace_lines(db, document=document, lines=content.lines)
     return RecordStatus.CREATED if record_status is RecordStatus.CREATED else RecordStatus.UPDATED

@@ -11,7 +11,11 @@ from tillsight.core.database import acquire_advisory_lock
 from tillsight.core.errors import ConfigurationError
 from tillsight.core.settings import get_settings
 from tillsight.documents.models import Document
-from tillsight.documents.persistence import build_document, resolve_counterparty_key
+from tillsight.documents.persistence import (
+    build_document_draft,
+    insert_documents,
+    resolve_counterparty_key,
+)
 from tillsight.documents.readers.files import read_document_file
 from tillsight.documents.readers.pdf import is_pdf
 
@@ -36,15 +40,14 @@ def import_document_file(
     counterparty_key = resolve_counterparty_key(
         db, business_id=business_id, party=content.counterparty
     )
-    document = build_document(
+    draft = build_document_draft(
         content, business_id=business_id, branch_id=branch_id, counterparty_key=counterparty_key
     )
-    document.file_hash = file_hash
-    db.add(document)
-    db.flush()
+    draft.document.file_hash = file_hash
+    insert_documents(db, drafts=[draft])
     # Written before the commit, so that no committed document lacks its original.
-    _write_original(document, file_content)
-    return ImportResult(document, already_imported=False)
+    _write_original(draft.document, file_content)
+    return ImportResult(draft.document, already_imported=False)
 
 
 def _write_original(document: Document, file_content: bytes) -> None:

@@ -96,9 +96,7 @@ class Document(Base):
         remote_side="Document.id", back_populates="derived_document"
     )
     derived_document: Mapped["Document | None"] = relationship(back_populates="source_document")
-    lines: Mapped[list[DocumentLine]] = relationship(
-        order_by=DocumentLine.position, cascade="all, delete-orphan"
-    )
+    lines: Mapped[list[DocumentLine]] = relationship(order_by=DocumentLine.position, viewonly=True)
 
     @property
     def is_pending(self) -> bool:

@@ -1,16 +1,27 @@
 """Conversion of document content to rows."""
 
+from collections.abc import Iterable
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID, uuid5
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from tillsight.core.bulk_insert import copy_rows
 from tillsight.documents.arithmetic import find_total_mismatches
 from tillsight.documents.content import DocLine, DocumentContent, Party
 from tillsight.documents.enums import DocumentKind, get_initial_status
 from tillsight.documents.models import Document, DocumentLine
 from tillsight.documents.normalization import build_match_key, fold_text, normalize_identifier
+
+
+@dataclass(frozen=True)
+class DocumentDraft:
+    """An unsaved document. Its lines are separate because they are inserted with COPY."""
+
+    document: Document
+    lines: list[DocLine]
 
 
 def resolve_counterparty_key(db: Session, *, business_id: UUID, party: Party) -> str:
@@ -54,44 +65,18 @@ def build_content_values(content: DocumentContent, *, counterparty_key: str) -> 
     }
 
 
-def build_line_rows(
-    content: DocumentContent, *, business_id: UUID, counterparty_key: str
-) -> list[DocumentLine]:
-    def build_item_key(line: DocLine) -> UUID:
-        item = line.sku or line.product_name
-        name = f"{counterparty_key}|{content.currency}|{item}|{line.unit or ''}"
-        return uuid5(business_id, fold_text(name))
-
-    return [
-        DocumentLine(
-            position=position,
-            business_id=business_id,
-            document_date=content.date,
-            item_key=build_item_key(line),
-            **line.model_dump(),
-        )
-        for position, line in enumerate(content.lines)
-    ]
-
-
-def read_line_rows(document: Document) -> list[DocLine]:
-    return [DocLine.model_validate(line, from_attributes=True) for line in document.lines]
-
-
-def build_document(
+def build_document_draft(
     content: DocumentContent, *, business_id: UUID, branch_id: UUID | None, counterparty_key: str
-) -> Document:
+) -> DocumentDraft:
     """Return a new document. An e-invoice gets its linked supplier invoice or return."""
+    values = build_content_values(content, counterparty_key=counterparty_key)
 
     def build_row(kind: DocumentKind) -> Document:
         return Document(
-            **build_content_values(content, counterparty_key=counterparty_key) | {"kind": kind},
+            **values | {"kind": kind},
             business_id=business_id,
             branch_id=branch_id,
             status=get_initial_status(kind),
-            lines=build_line_rows(
-                content, business_id=business_id, counterparty_key=counterparty_key
-            ),
         )
 
     document = build_row(content.kind)
@@ -99,7 +84,51 @@ def build_document(
         document.derived_document = build_row(
             DocumentKind.RETURN if content.is_credit_note else DocumentKind.SUPPLIER_INVOICE
         )
-    return document
+    return DocumentDraft(document, content.lines)
+
+
+def insert_documents(db: Session, *, drafts: Iterable[DocumentDraft]) -> None:
+    lines_by_document = {
+        document: draft.lines
+        for draft in drafts
+        for document in (draft.document, draft.document.derived_document)
+        if document
+    }
+    db.add_all(lines_by_document)
+    db.flush()
+    _insert_lines(db, lines_by_document)
+
+
+def replace_lines(db: Session, *, document: Document, lines: list[DocLine]) -> None:
+    db.execute(delete(DocumentLine).filter_by(document_id=document.id))
+    _insert_lines(db, {document: lines})
+    db.expire(document, ["lines"])
+
+
+def read_lines(document: Document) -> list[DocLine]:
+    return [DocLine.model_validate(line, from_attributes=True) for line in document.lines]
+
+
+def _insert_lines(db: Session, lines_by_document: dict[Document, list[DocLine]]) -> None:
+    rows = [
+        {
+            "document_id": document.id,
+            "position": position,
+            "business_id": document.business_id,
+            "document_date": document.date,
+            "item_key": _build_item_key(document, line),
+            **line.model_dump(),
+        }
+        for document, lines in lines_by_document.items()
+        for position, line in enumerate(lines)
+    ]
+    copy_rows(db, model=DocumentLine, rows=rows)
+
+
+def _build_item_key(document: Document, line: DocLine) -> UUID:
+    item = line.sku or line.product_name
+    name = f"{document.counterparty_key}|{document.currency}|{item}|{line.unit or ''}"
+    return uuid5(document.business_id, fold_text(name))
 
 
 def _calculate_signed_net_amount(content: DocumentContent) -> Decimal | None:

@@ -9,7 +9,7 @@ from tillsight.documents.content import DocumentTotals
 from tillsight.documents.enums import DocumentKind
 from tillsight.documents.invoice_view import render_invoice_html
 from tillsight.documents.models import Document
-from tillsight.documents.persistence import read_line_rows
+from tillsight.documents.persistence import read_lines
 from tillsight.documents.schemas import DocumentDetail, DocumentItem
 from tillsight.documents.service import get_approval_scope
 
@@ -42,7 +42,7 @@ def build_document_detail(
         counterparty_tax_id=document.counterparty_tax_id,
         bank_accounts=document.bank_accounts,
         note=document.note,
-        lines=read_line_rows(document),
+        lines=read_lines(document),
         totals=DocumentTotals.model_validate(document.totals),
         checks=checks,
         linked_document=build_reference(linked_document) if linked_document else None,
