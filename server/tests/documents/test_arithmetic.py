@@ -58,7 +58,7 @@ def test_consistent_totals_have_no_mismatch(name):
 @pytest.mark.parametrize(
     ("replacements", "expected_mismatch"),
     [
-        ({"120.00": "100.00"}, ("subtotal", "200.00", "180.00")),
+        ({"120.00": "110.00"}, ("subtotal", "200.00", "190.00")),
         ({">10.00<": ">15.00<"}, ("netTotal", "190.00", "185.00")),
         ({"19.00": "29.00", "209.00": "219.00"}, ("taxTotal", "29.00", "19.00")),
         ({"209.00": "290.00"}, ("grossTotal", "290.00", "209.00")),

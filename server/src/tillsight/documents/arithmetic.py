@@ -55,7 +55,10 @@ def _calculate_subtotals(content: DocumentContent) -> list[Decimal]:
     if line_sum is None:
         return []
     # UBL-TR states the subtotal before line allowances and repeats them as a document allowance.
-    return [line_sum, line_sum - _calculate_net_adjustment(content)]
+    allowance_sum = sum_adjustments(content.totals.allowances)
+    if allowance_sum == sum_amounts(line.allowance_amount for line in content.lines):
+        return [line_sum, line_sum + allowance_sum]
+    return [line_sum]
 
 
 def _calculate_net_totals(content: DocumentContent) -> list[Decimal]:
