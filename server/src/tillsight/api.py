@@ -11,10 +11,13 @@ from tillsight.core.schemas import ErrorResponse
 from tillsight.dashboard import router as dashboard
 from tillsight.documents import router as documents
 from tillsight.events import router as events
+from tillsight.expenses import router as expenses
 from tillsight.integration.dependencies import get_back_office_business, get_till_caller
+from tillsight.inventory import router as inventory
 from tillsight.live import router as live
 from tillsight.messages import router as messages
 from tillsight.products import router as products
+from tillsight.reports import router as reports
 from tillsight.reservations import router as reservations
 from tillsight.sales import router as sales
 
@@ -31,6 +34,7 @@ USER_ROUTERS = [
     reservations.router,
     documents.router,
     products.router,
+    reports.router,
 ]
 TILL_ROUTERS = [
     sales.till_router,
@@ -44,6 +48,8 @@ BACK_OFFICE_ROUTERS = [
     reservations.back_office_router,
     documents.back_office_router,
     products.back_office_router,
+    inventory.back_office_router,
+    expenses.back_office_router,
 ]
 
 
@@ -53,6 +59,8 @@ def build_api_router() -> APIRouter:
         api_router.include_router(router)
     for router in USER_ROUTERS:
         api_router.include_router(router, dependencies=[Depends(get_caller)])
+    # This router authenticates by itself: `get_caller` would hold a connection while it waits.
+    api_router.include_router(reports.long_poll_router)
 
     integration_router = APIRouter(prefix="/integration", tags=["integration"])
     for router in TILL_ROUTERS:

@@ -6,12 +6,15 @@ import tillsight.auth.models
 import tillsight.businesses.models
 import tillsight.documents.models
 import tillsight.events.models
+import tillsight.expenses.models
 import tillsight.imports.models
 import tillsight.integration.models
+import tillsight.inventory.models
 import tillsight.live.models
 import tillsight.mail.models
 import tillsight.messages.models
 import tillsight.products.models
+import tillsight.reports.models
 import tillsight.reservations.models
 import tillsight.rollups.models
 import tillsight.sales.models

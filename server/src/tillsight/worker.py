@@ -11,6 +11,7 @@ import tillsight.live.tasks
 import tillsight.mail.tasks
 import tillsight.messages.tasks
 import tillsight.models
+import tillsight.reports.tasks
 from tillsight.core.jobs import celery_app
 
 app = celery_app

@@ -24,9 +24,12 @@ class DateRange:
     def __contains__(self, day: date) -> bool:
         return self.start <= day <= self.end
 
+    @property
+    def day_count(self) -> int:
+        return (self.end - self.start).days + 1
+
     def list_dates(self) -> list[date]:
-        day_count = (self.end - self.start).days + 1
-        return [self.start + timedelta(days=offset) for offset in range(day_count)]
+        return [self.start + timedelta(days=offset) for offset in range(self.day_count)]
 
 
 def calculate_period_range(period: Period, day: date) -> DateRange:

@@ -1,0 +1,166 @@
+"""Filters, aggregates and fetch functions that the report queries share."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, datetime
+from decimal import Decimal
+from itertools import product
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Integer,
+    Label,
+    Numeric,
+    SQLColumnExpression,
+    and_,
+    cast,
+    func,
+    select,
+)
+
+from tillsight.auth.scope import BranchScope
+from tillsight.businesses.models import Branch, StaffMember
+from tillsight.businesses.periods import ONE_DAY, DateRange, Period, calculate_period_range
+from tillsight.core.sql import AnySelect
+from tillsight.reports.definitions import ROW_LIMIT, ReportContext, ReportData, Row
+from tillsight.rollups.queries import build_hourly_sales_filter, build_sales_total_columns
+from tillsight.sales.enums import ReceiptStatus, ReceiptType
+from tillsight.sales.models import Receipt
+
+NOT_RECORDED = "Not recorded"
+IS_SALE = Receipt.type == ReceiptType.SALE
+
+
+def fetch_rows(context: ReportContext, statement: AnySelect) -> list[Row]:
+    return [dict(row) for row in context.db.execute(statement).mappings()]
+
+
+def fetch_data(context: ReportContext, statement: AnySelect) -> ReportData:
+    """Fetch up to ROW_LIMIT rows. Window functions sum each numeric column over all rows."""
+    window_sums = {
+        key: func.coalesce(func.sum(column).over(), 0).label(f"sum_of_{key}")
+        for key, column in statement.selected_columns.items()
+        if isinstance(column.type, Integer | Numeric)
+    }
+    row_count = func.count().over().label("row_count")
+    rows = fetch_rows(
+        context, statement.add_columns(row_count, *window_sums.values()).limit(ROW_LIMIT)
+    )
+    if not rows:
+        return ReportData(rows)
+    sums = {key: rows[0][window_sum.name] for key, window_sum in window_sums.items()}
+    return ReportData(rows, sums=sums, omitted_row_count=rows[0]["row_count"] - len(rows))
+
+
+def sum_rows(rows: Sequence[Row]) -> Row:
+    """Sum the numeric values of `rows` by key. A key without values reads as zero."""
+    sums: defaultdict[str, Decimal] = defaultdict(Decimal)
+    for row in rows:
+        for key, value in row.items():
+            if isinstance(value, int | Decimal):
+                sums[key] += value
+    return sums
+
+
+def build_closed_receipt_filter(scope: BranchScope) -> ColumnElement[bool]:
+    return and_(
+        scope.build_filter(Receipt.business_id, Receipt.branch_id),
+        Receipt.status == ReceiptStatus.CLOSED,
+    )
+
+
+def build_receipt_filter(context: ReportContext) -> ColumnElement[bool]:
+    """Select the receipts that make up the turnover of the run's branches and dates."""
+    return and_(
+        build_closed_receipt_filter(context.scope),
+        build_date_filter(context, Receipt.business_date),
+    )
+
+
+def build_date_filter(
+    context: ReportContext, column: SQLColumnExpression[date]
+) -> ColumnElement[bool]:
+    return column.between(context.date_range.start, context.date_range.end)
+
+
+def build_time_filter(
+    context: ReportContext, column: SQLColumnExpression[datetime]
+) -> ColumnElement[bool]:
+    """Select the instants that fall on the run's business dates."""
+    calendar = context.business.calendar
+    return and_(
+        column >= calendar.get_day_start(context.date_range.start),
+        column < calendar.get_day_start(context.date_range.end + ONE_DAY),
+    )
+
+
+def select_sales_totals(
+    context: ReportContext, *keys: SQLColumnExpression[Any], extra_figures: Sequence[str] = ()
+) -> AnySelect:
+    """Select the Dashboard's turnover, receipt count and `extra_figures`, grouped by `keys`."""
+    names = {"turnover", "receipt_count", *extra_figures}
+    figures = [item for item in build_sales_total_columns(context.business) if item.name in names]
+    sales_filter = build_hourly_sales_filter(context.scope, context.date_range)
+    return select(*keys, *figures).where(sales_filter).group_by(*keys)
+
+
+def select_receipt_totals(*keys: SQLColumnExpression[Any]) -> AnySelect:
+    """Select turnover and receipt count by receipt columns that no rollup has."""
+    return select(
+        *keys,
+        func.sum(Receipt.total_amount).label("turnover"),
+        func.count().filter(IS_SALE).label("receipt_count"),
+    ).group_by(*keys)
+
+
+def select_receipt_list(context: ReportContext) -> AnySelect:
+    """Select the date, number, branch and staff of the run's receipts, newest first."""
+    return (
+        select(
+            Receipt.business_date.label("date"),
+            Receipt.number,
+            Branch.name.label("branch"),
+            StaffMember.name.label("staff"),
+        )
+        .join_from(Receipt, Branch, Branch.id == Receipt.branch_id)
+        .outerjoin(StaffMember, StaffMember.id == Receipt.staff_id)
+        .where(build_receipt_filter(context))
+        .order_by(Receipt.closed_at.desc(), Receipt.id.desc())
+    )
+
+
+def build_period_start(period: Period, column: SQLColumnExpression[date]) -> Label[date]:
+    if period is Period.DAY:
+        return column.label("period")
+    return cast(func.date_trunc(period.value, cast(column, DateTime)), Date).label("period")
+
+
+def fill_gaps(rows: Sequence[Row], **axes: Sequence[object]) -> list[Row]:
+    """Return a row for each combination of the values in `axes`, with zeros where `rows` has none.
+
+    Empty `rows` stay empty, so that the result shows its empty state.
+    """
+    if not rows:
+        return []
+    rows_by_key = {tuple(row[name] for name in axes): row for row in rows}
+    zeros = dict.fromkeys(rows[0], Decimal(0))
+    return [
+        rows_by_key.get(key) or zeros | dict(zip(axes, key, strict=True))
+        for key in product(*axes.values())
+    ]
+
+
+def fill_periods(
+    context: ReportContext, rows: Sequence[Row], period: Period, **axes: Sequence[object]
+) -> list[Row]:
+    """Sort `rows` by period. Add the empty periods up to today, unless they exceed ROW_LIMIT."""
+    end = min(context.date_range.end, context.business.calendar.get_current_date())
+    days = DateRange(context.date_range.start, end).list_dates()
+    starts = {calculate_period_range(period, day).start for day in days}
+    starts |= {row["period"] for row in rows}
+    if len(starts) * len(list(product(*axes.values()))) > ROW_LIMIT:
+        return sorted(rows, key=lambda row: [row[name] for name in ("period", *axes)])
+    return fill_gaps(rows, period=sorted(starts), **axes)
