@@ -1,0 +1,21 @@
+export const auth = {
+  title: 'Sign in to Tillsight',
+  tagline: 'Your tills, branches and approvals in one place.',
+  email: 'E-mail',
+  password: 'Password',
+  signIn: 'Sign in',
+  invalidEmail: 'Enter a valid e-mail address',
+  emptyPassword: 'Enter your password',
+  wrongCredentials: 'Wrong e-mail or password',
+  sessionExpired: 'You were signed out. Sign in again to continue.',
+  accountLoadFailed: 'Your account could not be loaded.',
+  businessPicker: {
+    title: 'Choose a business',
+    tagline: 'You can switch later in Settings.',
+    switchTitle: 'Switch business',
+    current: 'Current',
+    lastUsed: 'Last used',
+    emptyTitle: 'No business yet',
+    emptyMessage: 'Ask your administrator to give you access, then sign in again.',
+  },
+} as const;

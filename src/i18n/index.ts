@@ -1,0 +1,25 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { auth } from './en/auth';
+import { common, dates, errors, navigation } from './en/common';
+import { dashboard } from './en/dashboard';
+import { settings } from './en/settings';
+
+const translation = { auth, common, dashboard, dates, errors, navigation, settings };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would show entities.
+  interpolation: { escapeValue: false },
+});
