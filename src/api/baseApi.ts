@@ -1,0 +1,55 @@
+import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+
+import type { ApiError } from './errors';
+import { type ApiRequest, type ApiResult, sendRequest } from './httpClient';
+import { writeCacheEntry } from './offlineCache';
+import { refreshTokens } from './tokenRefresh';
+import { connectionChanged } from '../redux/connectionSlice';
+import { accessDenied, selectCacheNamespace } from '../redux/sessionSlice';
+import type { AppDispatch, AppThunk } from '../redux/store';
+
+const FRESH_DATA_MAX_AGE_SECONDS = 5;
+
+/** Sends `request`, and after a 401 sends it once more with refreshed tokens. */
+function sendWithRefresh(request: ApiRequest): AppThunk<Promise<ApiResult>> {
+  return async (dispatch, getState, { httpClient }) => {
+    const { tokens } = getState().session;
+    const result = await sendRequest(httpClient, request, tokens?.token);
+    if (!tokens || result.error?.kind !== 'unauthorized') {
+      return result;
+    }
+    const refresh = await dispatch(refreshTokens(tokens));
+    return refresh.data ? sendRequest(httpClient, request, refresh.data.token) : refresh;
+  };
+}
+
+function executeRequest(request: ApiRequest, queryKey?: string): AppThunk<Promise<ApiResult>> {
+  return async (dispatch, getState) => {
+    const namespace = selectCacheNamespace(getState());
+    const result = await dispatch(sendWithRefresh(request));
+    if (namespace !== selectCacheNamespace(getState())) {
+      // The response belongs to a user or business that is no longer active.
+      return { error: { kind: 'unauthorized', code: null } };
+    }
+    dispatch(connectionChanged({ isOffline: result.error?.kind === 'network' }));
+    if (result.error?.code === 'forbidden') {
+      dispatch(accessDenied());
+    }
+    const isFirstPage = !request.params?.cursor;
+    if (!result.error && namespace && queryKey && isFirstPage) {
+      void writeCacheEntry({ namespace, queryKey }, result.data);
+    }
+    return result;
+  };
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, api) =>
+  (api.dispatch as AppDispatch)(executeRequest(request, api.queryCacheKey));
+
+export const baseApi = createApi({
+  baseQuery,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: FRESH_DATA_MAX_AGE_SECONDS,
+  endpoints: () => ({}),
+});

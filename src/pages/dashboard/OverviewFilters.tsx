@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { PeriodSwitch } from './PeriodSwitch';
+import { useDashboardFilters } from './useDashboardFilters';
+import { BranchFilter } from '../../components/filters/BranchFilter';
+
+export function OverviewFilters(): ReactElement {
+  const { branchId, changeFilters } = useDashboardFilters();
+  return (
+    <>
+      <PeriodSwitch />
+      <BranchFilter
+        permission="sales.view"
+        value={branchId}
+        onChange={(value) => changeFilters({ branchId: value })}
+      />
+    </>
+  );
+}

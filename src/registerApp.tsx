@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { App } from './App';
+import type { AppServices } from './services/AppServices';
+
+/** Starts the app with the services of an entry point. */
+export function registerApp(services: AppServices): void {
+  void preventAutoHideAsync();
+  registerRootComponent(() => <App services={services} />);
+}
