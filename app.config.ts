@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'com.tillsight.app';
+const FACE_ID_PERMISSION = 'Tillsight uses Face ID to unlock the app.';
 const BRAND_COLOR = '#D9560B';
 
 const config: ExpoConfig = {
@@ -35,7 +36,18 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-font',
-    'expo-secure-store',
+    'expo-background-task',
+    ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Tillsight uses the camera to scan barcodes when you change a price.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../src/components/Button';
 import { TextField } from '../../src/components/forms/TextField';
 import { BottomSheet } from '../../src/components/sheets/BottomSheet';
-import type { DatePickerProps } from '../../src/services/AppServices';
+import type { DatePickerProps } from '../../src/services/nativeViews';
 import { CalendarIcon } from '../../src/theme/icons';
 
 export function TextDatePicker({

@@ -1,5 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
+import { browserFileSharing } from './browserFileSharing';
+import { IframeDocument } from './IframeDocument';
+import { acceptingBiometrics, noopCrashReporter } from './security';
+import { SimulatedBarcodeScanner } from './SimulatedBarcodeScanner';
 import { TextDatePicker } from './TextDatePicker';
 import type { SessionTokens } from '../../src/api/generated';
 import type { AppServices, Connectivity, SessionStorage } from '../../src/services/AppServices';
@@ -28,6 +32,11 @@ export function createBrowserServices(httpClient: AxiosInstance): AppServices {
     httpClient,
     sessionStorage: browserSessionStorage,
     connectivity: browserConnectivity,
+    crashReporter: noopCrashReporter,
+    biometrics: acceptingBiometrics,
+    fileSharing: browserFileSharing,
+    BarcodeScanner: SimulatedBarcodeScanner,
     DatePicker: TextDatePicker,
+    HtmlDocumentView: IframeDocument,
   };
 }

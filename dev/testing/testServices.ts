@@ -6,6 +6,9 @@ import type { SessionTokens } from '../../src/api/generated';
 import { createHttpClient } from '../../src/api/httpClient';
 import type { AppServices, SessionStorage } from '../../src/services/AppServices';
 import type { FakeServer } from '../fakeServer/FakeServer';
+import { IframeDocument } from '../standIns/IframeDocument';
+import { acceptingBiometrics, noopCrashReporter } from '../standIns/security';
+import { SimulatedBarcodeScanner } from '../standIns/SimulatedBarcodeScanner';
 import { TextDatePicker } from '../standIns/TextDatePicker';
 
 function createFakeAdapter(server: FakeServer): AxiosAdapter {
@@ -59,6 +62,11 @@ export function createTestServices(server: FakeServer, session: SessionTokens | 
     httpClient: createHttpClient({ adapter: createFakeAdapter(server) }),
     sessionStorage: createMemorySessionStorage(session),
     connectivity: { subscribe: () => () => undefined },
+    crashReporter: noopCrashReporter,
+    biometrics: acceptingBiometrics,
+    fileSharing: { sharePdf: jest.fn(), shareCsv: jest.fn() },
+    BarcodeScanner: SimulatedBarcodeScanner,
     DatePicker: TextDatePicker,
+    HtmlDocumentView: IframeDocument,
   };
 }

@@ -7,7 +7,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/Button';
 import { BottomSheet } from '../components/sheets/BottomSheet';
 import { formatIsoDate, type IsoDate } from '../domain/periods';
-import type { DatePickerProps } from '../services/AppServices';
+import type { DatePickerProps } from '../services/nativeViews';
 import { ThemeContext, useColors } from '../theme/ThemeContext';
 
 // The native pickers take instants and show them in the device's time zone.

@@ -6,6 +6,15 @@ import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routeParams';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import { SwitchBusinessScreen } from '../pages/auth/SwitchBusinessScreen';
+import { DocumentDetailScreen } from '../pages/documents/DocumentDetailScreen';
+import { InvoiceViewScreen } from '../pages/documents/InvoiceViewScreen';
+import { EventDetailScreen } from '../pages/events/EventDetailScreen';
+import { StaffEventsScreen } from '../pages/events/StaffEventsScreen';
+import { ReceiptDetailScreen } from '../pages/live/ReceiptDetailScreen';
+import { ReportScreen } from '../pages/reports/ReportScreen';
+import { ChangePasswordScreen } from '../pages/settings/ChangePasswordScreen';
+import { DataDeletionScreen } from '../pages/settings/DataDeletionScreen';
+import { DevicesScreen } from '../pages/settings/DevicesScreen';
 
 const Stack = createNativeStackNavigator<RootStackParams>();
 
@@ -18,6 +27,15 @@ export function RootNavigator(): ReactElement {
         {tools.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
+        <Stack.Screen name="ReceiptDetail" component={ReceiptDetailScreen} />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+        <Stack.Screen name="StaffEvents" component={StaffEventsScreen} />
+        <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+        <Stack.Screen name="InvoiceView" component={InvoiceViewScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         <Stack.Screen name="SwitchBusiness" component={SwitchBusinessScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>

@@ -4,8 +4,24 @@ import type { TabParams, ToolName } from './routeParams';
 import type { PermissionCode } from '../api/generated';
 import { usePermissionCheck } from '../hooks/usePermissions';
 import { DashboardScreen } from '../pages/dashboard/DashboardScreen';
+import { DocumentsScreen } from '../pages/documents/DocumentsScreen';
+import { EventsScreen } from '../pages/events/EventsScreen';
+import { LiveScreen } from '../pages/live/LiveScreen';
+import { MessagesScreen } from '../pages/messages/MessagesScreen';
+import { PriceUpdateScreen } from '../pages/prices/PriceUpdateScreen';
+import { ReportsScreen } from '../pages/reports/ReportsScreen';
 import { SettingsScreen } from '../pages/settings/SettingsScreen';
-import { DashboardIcon, type Icon, SettingsIcon } from '../theme/icons';
+import {
+  DashboardIcon,
+  DocumentIcon,
+  EventsIcon,
+  type Icon,
+  LiveIcon,
+  MessageIcon,
+  ReportsIcon,
+  ScanIcon,
+  SettingsIcon,
+} from '../theme/icons';
 
 export interface Destination<Name = keyof TabParams> {
   name: Name;
@@ -16,9 +32,15 @@ export interface Destination<Name = keyof TabParams> {
 
 const TABS: Destination[] = [
   { name: 'Dashboard', icon: DashboardIcon, component: DashboardScreen, permission: 'sales.view' },
+  { name: 'Live', icon: LiveIcon, component: LiveScreen, permission: 'live.view' },
+  { name: 'Events', icon: EventsIcon, component: EventsScreen, permission: 'event.view' },
+  { name: 'Documents', icon: DocumentIcon, component: DocumentsScreen, permission: 'doc.view' },
+  { name: 'Reports', icon: ReportsIcon, component: ReportsScreen, permission: 'report.run' },
 ];
 
 const TOOLS: Destination<ToolName>[] = [
+  { name: 'Messages', icon: MessageIcon, component: MessagesScreen, permission: 'message.send' },
+  { name: 'PriceUpdate', icon: ScanIcon, component: PriceUpdateScreen, permission: 'price.edit' },
   { name: 'Settings', icon: SettingsIcon, component: SettingsScreen },
 ];
 

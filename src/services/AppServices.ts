@@ -2,7 +2,8 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { SessionTokens } from '../api/generated';
-import type { IsoDate } from '../domain/periods';
+import type { BarcodeScannerProps, DatePickerProps, HtmlDocumentViewProps } from './nativeViews';
+import type { Biometrics, CrashReporter } from './security';
 
 export type Unsubscribe = () => void;
 
@@ -16,13 +17,10 @@ export interface Connectivity {
   subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
 }
 
-/** The picker is visible while it is mounted. */
-export interface DatePickerProps {
-  title: string;
-  value: IsoDate;
-  maximumDate?: IsoDate;
-  onSelect: (date: IsoDate) => void;
-  onDismiss: () => void;
+/** Each function opens the system's share sheet. `title` becomes the file name. */
+export interface FileSharing {
+  sharePdf: (document: { title: string; html: string; isLandscape?: boolean }) => Promise<void>;
+  shareCsv: (document: { title: string; csv: string }) => Promise<void>;
 }
 
 /** Everything that differs between a device, the browser preview and a test. */
@@ -30,5 +28,10 @@ export interface AppServices {
   httpClient: AxiosInstance;
   sessionStorage: SessionStorage;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  biometrics: Biometrics;
+  fileSharing: FileSharing;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  HtmlDocumentView: ComponentType<HtmlDocumentViewProps>;
 }

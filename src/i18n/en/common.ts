@@ -25,6 +25,12 @@ export const common = {
 
 export const navigation = {
   Dashboard: 'Dashboard',
+  Live: 'Live',
+  Events: 'Events',
+  Documents: 'Documents',
+  Reports: 'Reports',
+  Messages: 'Messages',
+  PriceUpdate: 'Price update',
   Settings: 'Settings',
 } as const;
 
@@ -55,6 +61,7 @@ export const errors = {
   notFound: 'This is no longer available',
   rejected: 'Something went wrong',
   tooManyAttempts: 'Too many attempts. Try again in 15 minutes.',
+  shareFailed: 'The file could not be shared',
   offlineBanner: 'Offline – showing data from {{time}}',
   offlineBannerWithoutData: 'Offline',
   serverBanner: 'Server unavailable – showing data from {{time}}',

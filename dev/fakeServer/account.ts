@@ -1,0 +1,5 @@
+import type { RouteTable } from './types';
+
+export function createAccountRoutes(): RouteTable {
+  return {};
+}

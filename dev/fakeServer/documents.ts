@@ -1,0 +1,5 @@
+import type { RouteTable } from './types';
+
+export function createDocumentsRoutes(): RouteTable {
+  return { 'GET /documents/pending-count': () => ({ count: 3 }) };
+}

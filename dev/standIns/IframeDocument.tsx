@@ -1,0 +1,3 @@
+export function IframeDocument(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SimulatedBarcodeScanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CameraBarcodeScanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WebViewDocument(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from '../services/security';
+
+export function createSentryCrashReporter(_dsn: string | undefined): CrashReporter {
+  return { setBusinessId: () => undefined, reportError: () => undefined };
+}
