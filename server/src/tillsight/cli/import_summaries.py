@@ -42,7 +42,7 @@ def format_sales_summary(summary: SalesImportSummary, business: Business) -> Ite
         "Receipts skipped as already stored": summary.duplicate_count,
         "Skipped receipts whose total differs": summary.differing_count,
         "Stored receipts now cancelled": summary.cancellation_count,
-        "Open receipts skipped": summary.open_count,
+        "Receipts skipped as open or not a sale": summary.open_count,
         "Rows skipped from the first till receipt onward": summary.till_overlap_row_count,
         "Rows with no receipt number, each counted as a receipt": unnumbered_row_count,
         "Receipts with no time, counted for the day and for no hour": summary.untimed_count,
@@ -75,12 +75,7 @@ def _format_mapping(profile: TableProfile) -> Iterator[str]:
     table = profile.table
     for field in table.column_indexes:
         yield f"  {field} = {table.get_header(field)}"
-    ignored_headers = [
-        header
-        for index, header in enumerate(table.headers)
-        if header and index not in table.column_indexes.values()
-    ]
-    if ignored_headers:
+    if ignored_headers := table.list_ignored_headers():
         yield f"  Ignored columns: {', '.join(ignored_headers)}"
     if amount_field := select_amount_field(profile.filled_fields):
         yield f"  Amount of a row: {AMOUNT_FORMULAS[amount_field]}"

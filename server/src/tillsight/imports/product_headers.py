@@ -8,9 +8,9 @@ SKU_HEADERS = """sku, product sku, product sku no, item sku, lineitem sku, varia
     codigo"""
 NAME_HEADERS = """product name, item name, lineitem name, menu item, product long name,
     product title, product detail, item, product, article, item description, product description,
-    dish, dish name, pizza name, coffee name, item purchased, artikel, artikelname, produkt,
-    bezeichnung, producto, articulo, produit, designation, prodotto, produto, urun, urun adi,
-    omschrijving, 商品名"""
+    item desc, dish, dish name, pizza name, coffee name, item purchased, artikel, artikelname,
+    produkt, bezeichnung, producto, articulo, produit, designation, prodotto, produto, urun,
+    urun adi, omschrijving, 商品名"""
 VARIANT_HEADERS = (
     "variant, variant name, variation, variation name, price point name, option1 value"
 )

@@ -2,7 +2,7 @@
 
 import pickle
 import sqlite3
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from itertools import groupby, islice
 from operator import itemgetter
 from typing import Generic, Self, TypeVar
@@ -14,6 +14,15 @@ ItemT = TypeVar("ItemT")
 
 class StagingStore(Generic[ItemT]):
     """Groups items by key in a private SQLite file that is deleted on exit."""
+
+    def __init__(
+        self,
+        *,
+        serialize: Callable[[ItemT], bytes] = pickle.dumps,
+        deserialize: Callable[[bytes], ItemT] = pickle.loads,
+    ) -> None:
+        self._serialize = serialize
+        self._deserialize = deserialize
 
     def __enter__(self) -> Self:
         self._connection = sqlite3.connect("")
@@ -27,7 +36,7 @@ class StagingStore(Generic[ItemT]):
             raise ConfigurationError(f"temporary storage failed; check TMPDIR: {error}") from error
 
     def add_item(self, key: str | int, item: ItemT) -> None:
-        self._connection.execute("INSERT INTO items VALUES (?, ?)", (key, pickle.dumps(item)))
+        self._connection.execute("INSERT INTO items VALUES (?, ?)", (key, self._serialize(item)))
 
     def increment_counter(self, key: str) -> int:
         """Return how many times this method has been called with `key`."""
@@ -48,7 +57,7 @@ class StagingStore(Generic[ItemT]):
             [min_size],
         )
         for _, group in groupby(records, key=itemgetter(0)):
-            yield (pickle.loads(value) for _, value in group)
+            yield (self._deserialize(value) for _, value in group)
 
 
 def split_into_batches(items: Iterable[ItemT], *, size: int) -> Iterator[list[ItemT]]:

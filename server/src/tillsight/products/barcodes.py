@@ -18,7 +18,7 @@ def calculate_check_digit(digits: str) -> str:
 
 def normalize_barcode(barcode: str) -> str:
     """Return the same value for every spelling of a code, with or without leading zeros."""
-    digits = re.sub(r"[\s-]", "", barcode)
+    digits = re.sub(r"[\s.,-]", "", barcode)
     if not NUMERIC_CODE.fullmatch(digits):
         return barcode.strip()
     short_code = digits.lstrip("0").zfill(UPC_E_LENGTH)

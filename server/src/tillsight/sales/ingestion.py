@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from tillsight.core.database import acquire_advisory_lock
@@ -101,6 +101,14 @@ def _filter_by_status(
     return db.scalars(statement.filter_by(status=status)).all()
 
 
+def build_draft_filter(
+    source: ReceiptSource, drafts: Sequence[ReceiptDraft]
+) -> ColumnElement[bool]:
+    """Return the WHERE condition that selects the stored receipts of `drafts`."""
+    external_ids = [draft.external_id for draft in drafts]
+    return (Receipt.source_id == source.id) & build_any_filter(Receipt.external_id, external_ids)
+
+
 def load_receipt_states(
     db: Session, *, source: ReceiptSource, drafts: Sequence[ReceiptDraft]
 ) -> dict[str, ReceiptState]:
@@ -108,8 +116,7 @@ def load_receipt_states(
     identity_columns = (Receipt.id, Receipt.external_id, Receipt.version, Receipt.status)
     share_columns = (Receipt.cash_amount, Receipt.card_amount, Receipt.other_amount)
     statement = select(*identity_columns, Receipt.total_amount, *share_columns).where(
-        Receipt.source_id == source.id,
-        build_any_filter(Receipt.external_id, [draft.external_id for draft in drafts]),
+        build_draft_filter(source, drafts)
     )
     return {
         row.external_id: ReceiptState(

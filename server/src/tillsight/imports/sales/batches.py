@@ -4,17 +4,19 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import insert, literal, select
 from sqlalchemy.orm import Session
 
-from tillsight.core.bulk_insert import copy_rows
 from tillsight.core.errors import ConflictError
+from tillsight.core.sql import build_any_filter
 from tillsight.imports.history import get_import, lock_imports
 from tillsight.imports.models import ImportReceipt, ImportStatus
 from tillsight.imports.sales.receipts import ImportedReceipt
 from tillsight.imports.sales.summary import SalesImportSummary
 from tillsight.sales.drafts import ReceiptDraft, ReceiptSource
 from tillsight.sales.enums import ReceiptStatus
-from tillsight.sales.ingestion import load_receipt_states, store_receipts
+from tillsight.sales.ingestion import build_draft_filter, load_receipt_states, store_receipts
+from tillsight.sales.models import Receipt
 from tillsight.sales.transitions import ReceiptState
 
 # Bounds the time for which a till can wait on a product or rollup row of the import.
@@ -59,8 +61,7 @@ def import_batch(
     changed_drafts = _select_changed_drafts(drafts, states, summary)
     if summary.import_id:
         store_receipts(db, source=source, drafts=changed_drafts)
-        states |= load_receipt_states(db, source=source, drafts=changed_drafts)
-        _link_receipts(db, import_id=summary.import_id, drafts=drafts, states=states)
+        _link_receipts(db, import_id=summary.import_id, source=source, drafts=drafts)
 
 
 def _overlaps_till(draft: ReceiptDraft, source: ReceiptSource, till_start_time: datetime) -> bool:
@@ -88,22 +89,17 @@ def _select_changed_drafts(
 
 
 def _link_receipts(
-    db: Session,
-    *,
-    import_id: UUID,
-    drafts: Sequence[ReceiptDraft],
-    states: Mapping[str, ReceiptState],
+    db: Session, *, import_id: UUID, source: ReceiptSource, drafts: Sequence[ReceiptDraft]
 ) -> None:
-    record = get_import(db, import_id=import_id, business_id=None)
+    record = get_import(db, import_id=import_id, business_id=source.business.id)
     if record.status is not ImportStatus.INCOMPLETE:
         raise ConflictError(f"the import was reverted while it was running (id={import_id})")
-    links = [
-        {
-            "business_id": record.business_id,
-            "import_id": import_id,
-            "receipt_id": states[draft.external_id].id,
-            "is_cancelled": draft.status is ReceiptStatus.CANCELLED,
-        }
-        for draft in drafts
+    cancelled_ids = [
+        draft.external_id for draft in drafts if draft.status is ReceiptStatus.CANCELLED
     ]
-    copy_rows(db, model=ImportReceipt, rows=links)
+    is_cancelled = build_any_filter(Receipt.external_id, cancelled_ids)
+    links = select(Receipt.business_id, literal(import_id), Receipt.id, is_cancelled).where(
+        build_draft_filter(source, drafts)
+    )
+    column_names = ["business_id", "import_id", "receipt_id", "is_cancelled"]
+    db.execute(insert(ImportReceipt).from_select(column_names, links))

@@ -11,10 +11,11 @@ RECEIPT_TOTAL_HEADERS = """grand total | order total | receipt total | invoice t
     | order value | total bill"""
 
 SALES_SYNONYMS = {
-    "receipt_number": """receipt no, receipt id, receipt, invoice no, invoice id, invoice,
+    "receipt_number": """receipt no, receipt id, invoice no, invoice id,
         transaction id, transaction no, order id, order no, order name, ticket no, ticket id,
         ticket, bill no, bill id, check id, check no, sale id, sale no, sales id, transaction code,
-        txn id, txn no, trans id, document no, transaction, order, bon no, bon, beleg no, beleg,
+        txn id, txn no, trans id, document no, receipt, invoice, transaction, order,
+        bon no, bon, beleg no, beleg,
         rechnungsnummer, numero de recibo, numero de ticket, no ticket, factura, fis no, fatura no,
         adisyon no, 伝票番号""",
     "date": """date, sale date, sales date, transaction date, receipt date, invoice date,
@@ -39,6 +40,7 @@ SALES_SYNONYMS = {
     "category": product_headers.CATEGORY_HEADERS,
     "quantity": """quantity, qty, transaction qty, lineitem quantity, quantity sold, qty sold,
         units sold, quantity ordered, order quantity, order qty, item quantity, item qty,
+        quantity purchased, qty ordered, total quantity, total qty, no of items, number of items,
         sales quantity, sales qty, net quantity, items sold, units, count, menge, anzahl, cantidad,
         quantite, qte, quantita, quantidade, aantal, miktar, adet, 数量""",
     "unit_price": """unit price, price per unit, price each, price per item, item price,
@@ -49,7 +51,7 @@ SALES_SYNONYMS = {
         | total including tax | total with tax | total tax incl | amount incl tax | amount incl vat
         | total ttc | montant ttc,
         final amount | final price | final total | total after discount,
-        line total | line amount | line item amount | item total | row total,
+        line total | line amount | line item amount | item total | item total price | row total,
         total | total amount | total price | total sales | total sale | total revenue | total spent
         | total value | total sales amount | transaction amount | sales amount | sale amount
         | gesamt | gesamtbetrag | gesamtpreis | importe total | valor total | totale | totaal
@@ -62,12 +64,13 @@ SALES_SYNONYMS = {
         net revenue, net, netto, total ht, montant ht""",
     "subtotal": "subtotal, gross sales",
     "receipt_total": RECEIPT_TOTAL_HEADERS,
-    "refunded_total": "",
+    "refunded_total": "order refunded amount",
     "discount": """discount amount, discount, discounts, line discount, total discount, discnt,
         rabatt, descuento, remise, sconto, desconto, korting, indirim, iskonto""",
     "discount_percent": "discount %, discount percentage, discount pct, discount rate",
     "discount_fraction": "",
-    "tax": """tax amount, vat amount, total tax, tax total, tax, taxes, sales tax, vat, gst, mwst,
+    "tax": """tax amount, vat amount, total tax, tax total, order tax total, tax,
+        taxes, sales tax, vat, gst, mwst,
         ust, steuer, iva, impuestos, tva, btw, kdv, kdv tutari, 消費税""",
     "tax_rate": product_headers.TAX_RATE_HEADERS,
     "tip": "tip, tips, tip amount, trinkgeld, propina, pourboire",
@@ -87,7 +90,7 @@ SALES_SYNONYMS = {
     "customer": """customer name, customer, client, client name, customer id, customer no, kunde,
         cliente""",
     "service_type": "dining option, dining options, service type, order type",
-    "type": "receipt type, event type, transaction type, sale type, type",
+    "type": "receipt type, event type, transaction type, sale type, sale or return, type",
     "status": """status, transaction status, receipt status, order status, sale status,
         financial status, payment status, estado, statut, durum""",
     "voided": "void, voided, is void, is voided, cancelled, canceled, is cancelled, is canceled",
@@ -99,6 +102,7 @@ SALES_SYNONYMS = {
 LAYOUTS: list[tuple[list[str], Synonyms]] = [
     # Loyverse: net sales include the tax that is part of the price.
     (["receipt no", "net sales", "taxes"], {"total": "total collected, net sales", "subtotal": ""}),
+    (["gross profit", "net sales", "taxes"], {"total": "total collected, net sales"}),
     # Square transactions and Loyverse receipts: the description lists all items of a receipt.
     (["total collected", "description"], {"product_name": product_headers.NAME_HEADERS}),
     # Shopify orders: only the first row of an order has the order's amounts.
@@ -123,7 +127,11 @@ LAYOUTS: list[tuple[list[str], Synonyms]] = [
     # Toast orders and payments.
     (
         ["amount", "tip", "gratuity", "total"],
-        {"net_total": "amount", "payment_type": "payment type, type"},
+        {
+            "net_total": "amount",
+            "payment_type": "payment type, type",
+            "refunded_total": "refund amount",
+        },
     ),
     # SumUp sales: prices are amounts per row.
     (["price gross", "price net"], {"total": "price gross", "net_total": "price net"}),
@@ -152,6 +160,9 @@ def select_sales_synonyms(headers: Sequence[str]) -> Synonyms:
     if fields.isdisjoint(["sku", "product_name", "category"]):
         # Each row is a receipt, so the receipt's total is the row's total.
         synonyms["total"] = f"{RECEIPT_TOTAL_HEADERS}, {synonyms['total']}"
+    if "payment_type" in fields and "cash_amount" not in fields:
+        # Next to a payment type, a lone "Card" column holds card numbers or brands.
+        synonyms["card_amount"] = ""
     if fields >= {"unit_price", "quantity"}:
         # Next to a unit price, "Cost" is either per unit or per row.
         synonyms["cost"] = synonyms["cost"].removesuffix(", cost")

@@ -15,7 +15,7 @@ class RowStatus(StrEnum):
     REFUND = "refund"
     CANCELLED = "cancelled"
     VOIDED = "voided"
-    OPEN = "open"
+    SKIPPED = "skipped"
 
 
 # All patterns apply to the result of `fold_text`.
@@ -23,7 +23,8 @@ STATUS_PATTERNS = {
     RowStatus.SALE: re.compile(
         r"|sales?|sold|closed|completed?|paid|success(ful)?|succeeded|ok|done|final(ized)?|finished"
         r"|approved|authori[sz]ed|captured|settled|confirmed|processed|posted|valid|normal|active"
-        r"|shipped|delivered|fulfilled|served|invoiced|resolved|partially refunded|\w+ closed"
+        r"|shipped|delivered|fulfilled|served|invoiced|resolved|partially (refunded|paid)"
+        r"|\w+ closed"
         r"|bezahlt|abgeschlossen|erfolgreich|cerrad[oa]|pagad[oa]|completad[oa]|payee?|termine"
         r"|betaald|odendi|kapali|tamamlandi"
     ),
@@ -38,10 +39,14 @@ STATUS_PATTERNS = {
     RowStatus.VOIDED: re.compile(
         r"void(ed)?|deleted|failed|declined|denied|rejected|expired|fehlgeschlagen"
     ),
-    RowStatus.OPEN: re.compile(r"open|pending|unpaid|draft|saved|parked|on hold|offen"),
+    RowStatus.SKIPPED: re.compile(
+        r"open|pending|unpaid|draft|saved|parked|on hold|offen|quote|training|no sale"
+        r"|(pay|paid|cash) ?(in|out)|expense|withdrawal"
+    ),
 }
 REFUNDED_STATUS = re.compile(r"refunded|returned")
-FALSE_FLAG = re.compile(r"|0|0 0|f|false|n|no|none|nein|non|falsch|falso|faux")
+TRUE_FLAG = re.compile(r"1|1 0|t|true|y|yes|x|void(ed)?|cancell?ed|ja|oui|si|wahr|vrai|verdadero")
+FALSE_FLAG = re.compile(r"|0|0 0+|f|false|n|no|none|nein|non|falsch|falso|faux")
 CASH_WORDS = re.compile(
     r"\b(cash|bar|bargeld|barzahlung|efectivo|especes?|contanti?|dinheiro|kontant|nakit)\b|現金"
 )

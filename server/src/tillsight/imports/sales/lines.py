@@ -55,6 +55,13 @@ def read_line(row: Row, *, minor_unit: Decimal) -> LineDraft:
         total = _read_stated_total(row, amount_field, list_total, discount=discount, tax=tax)
     if tax_rate and amount_field in ("net_total", "subtotal"):
         total += total * tax_rate / 100
+    if (
+        total
+        and not row.has_column("receipt_total")
+        and (refund := row.get_number("refunded_total"))
+    ):
+        tax -= tax * min(abs(refund / total), ONE)
+        total -= abs(refund)
     if abs(total) >= MAX_MAGNITUDE:
         raise row.build_error(amount_field, f"gives an amount above {MAX_MAGNITUDE:,}")
 

@@ -116,7 +116,7 @@ def _build_draft(rows: list[SaleRow], business: Business) -> ReceiptDraft:
 def _select_status(rows: Sequence[SaleRow]) -> ReceiptStatus:
     statuses = {row.status for row in rows}
     if statuses.isdisjoint(COUNTED_STATUSES):
-        return ReceiptStatus.OPEN if RowStatus.OPEN in statuses else ReceiptStatus.CANCELLED
+        return ReceiptStatus.OPEN if RowStatus.SKIPPED in statuses else ReceiptStatus.CANCELLED
     if rows[-1].status is RowStatus.CANCELLED:
         # Later rows that repeat every sold line cancel the receipt; fewer cancel only themselves.
         lines = [(row.status, row.line) for row in rows if row.line]

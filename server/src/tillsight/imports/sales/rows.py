@@ -12,9 +12,12 @@ from tillsight.businesses.models import Business
 from tillsight.core.money import ZERO, round_half_up
 from tillsight.imports.sales import keywords
 from tillsight.imports.sales.branches import BranchResolver
+from tillsight.imports.sales.column_checks import validate_columns
 from tillsight.imports.sales.keywords import RowStatus
 from tillsight.imports.sales.lines import read_line, read_tip
 from tillsight.imports.spreadsheets.cells import MAX_TEXT_LENGTH, fold_text
+from tillsight.imports.spreadsheets.data_rows import CellsByField
+from tillsight.imports.spreadsheets.dates import split_timestamp
 from tillsight.imports.spreadsheets.rows import Row
 from tillsight.sales.drafts import LineDraft
 from tillsight.sales.enums import PaymentType
@@ -69,7 +72,11 @@ class SaleRowParser:
         self._previous_row: Row | None = None
 
     def parse_row(self, row: Row) -> SaleRow:
-        self._inherit_receipt_cells(row)
+        previous_row, self._previous_row = self._previous_row, row
+        if previous_row is None or previous_row.context is not row.context:
+            validate_columns(row.context)
+        elif _is_same_receipt(row.cells, previous_row.cells):
+            _inherit_receipt_cells(row, previous_row.cells)
         self._validate_currency(row)
         local_date, local_time = self._read_local_timestamp(row)
         is_line = fold_text(row.get_text("line_type")) in ("", "sale line")
@@ -102,27 +109,6 @@ class SaleRowParser:
             and "total" not in row.context.explicit_fields,
         )
 
-    def _inherit_receipt_cells(self, row: Row) -> None:
-        """Fill the cells that an export writes only on the first row of a receipt."""
-        previous_row, self._previous_row = self._previous_row, row
-        if previous_row is None or previous_row.context is not row.context:
-            return
-        cells, previous_cells = row.cells, previous_row.cells
-        if "receipt_number" not in cells or any(
-            field in cells and cells[field] != previous_cells.get(field)
-            for field in ("receipt_number", "date", "branch", "till")
-        ):
-            return
-        fields: tuple[str, ...] = RECEIPT_FIELDS
-        # In other layouts an empty status means that this line, unlike the previous one, is sold.
-        if row.has_column("line_type") or (
-            "receipt_total" in previous_cells and "receipt_total" not in cells
-        ):
-            fields += ("status", "voided", "receipt_total", "refunded_total")
-        for field in fields:
-            if field in previous_cells:
-                cells.setdefault(field, previous_cells[field])
-
     def _validate_currency(self, row: Row) -> None:
         currency = row.get_text("currency").upper()
         if currency not in ("", self._currency) and is_currency(currency):
@@ -140,7 +126,7 @@ class SaleRowParser:
         return local_timestamp.date(), local_timestamp.time()
 
     def _read_status(self, row: Row, line: LineDraft | None) -> RowStatus:
-        if not keywords.FALSE_FLAG.fullmatch(fold_text(row.get_text("voided"))):
+        if _is_voided(row):
             return RowStatus.VOIDED
         key = fold_text(row.get_text("status"))
         status = self._status_overrides.get(key) or keywords.classify_status(key)
@@ -172,6 +158,39 @@ class SaleRowParser:
             return None
         refunded_total = abs(row.get_number("refunded_total") or ZERO)
         return round_half_up(row.require_number("receipt_total") - refunded_total, self._minor_unit)
+
+
+def _is_voided(row: Row) -> bool:
+    """Read the `voided` column, which holds either a flag or the time of the cancellation."""
+    key = fold_text(row.get_text("voided"))
+    if keywords.FALSE_FLAG.fullmatch(key):
+        return False
+    if keywords.TRUE_FLAG.fullmatch(key) or split_timestamp(row.cells["voided"])[0]:
+        return True
+    raise row.build_error("voided", "is not yes, no or a date; pass --column voided= to ignore it")
+
+
+def _is_same_receipt(cells: CellsByField, previous_cells: CellsByField) -> bool:
+    if cells.get("receipt_number", "") != previous_cells.get("receipt_number"):
+        return False
+    if any(
+        cells.get(field) not in (None, previous_cells.get(field)) for field in ("branch", "till")
+    ):
+        return False
+    previous_date = previous_cells.get("date", "")
+    return split_timestamp(cells.get("date", previous_date))[0] == split_timestamp(previous_date)[0]
+
+
+def _inherit_receipt_cells(row: Row, previous_cells: CellsByField) -> None:
+    """Fill the cells that an export writes only on the first row of a receipt."""
+    fields: tuple[str, ...] = RECEIPT_FIELDS
+    is_continuation = "receipt_total" in previous_cells and "receipt_total" not in row.cells
+    # In other layouts an empty status means that this line, unlike the previous one, is sold.
+    if is_continuation or row.has_column("line_type"):
+        fields += ("status", "voided", "receipt_total", "refunded_total")
+    for field in fields:
+        if field in previous_cells:
+            row.cells.setdefault(field, previous_cells[field])
 
 
 def _build_number_key(receipt_number: str, local_time: time | None, line: LineDraft | None) -> str:

@@ -8,6 +8,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from pathlib import Path
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from rich.progress import Progress
 from sqlalchemy.orm import Session
 
@@ -29,6 +30,9 @@ from tillsight.imports.spreadsheets.tables import ReadOptions
 from tillsight.imports.staging import StagingStore
 from tillsight.sales.drafts import ReceiptSource
 
+# Faster than pickle, which resolves every class again for each row.
+ROW_ADAPTER = TypeAdapter(SaleRow)
+
 
 def import_sales(
     paths: Sequence[Path],
@@ -43,7 +47,9 @@ def import_sales(
     with open_transaction() as db:
         branches = BranchResolver(db, business=business, branch_id=branch_id)
     parser = SaleRowParser(business=business, branches=branches, status_overrides=status_overrides)
-    with StagingStore[SaleRow]() as rows:
+    with StagingStore(
+        serialize=ROW_ADAPTER.dump_json, deserialize=ROW_ADAPTER.validate_json
+    ) as rows:
         files = read_files(
             paths,
             schema=SALES_SCHEMA,

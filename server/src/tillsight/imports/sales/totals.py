@@ -60,10 +60,10 @@ def calculate_shares(rows: Sequence[SaleRow], *, total: Decimal) -> PaymentShare
         tenders = tenders[:1]
     cash = sum((tender.cash for tender in tenders), ZERO)
     card = sum((tender.card for tender in tenders), ZERO)
+    # A tip is on the card if there is one; any further excess is change or a cash tip.
+    card -= min(abs(sum_tips(rows)), abs(card)).copy_sign(card)
     if abs(cash + card) > abs(total):
-        # The excess is a tip, which is on the card if there is one, or change, which is cash.
-        card_without_tip = max(abs(card) - abs(sum_tips(rows)), ZERO)
-        card = min(card_without_tip, abs(total)).copy_sign(total)
+        card = min(abs(card), abs(total)).copy_sign(total)
         cash = min(abs(cash), abs(total - card)).copy_sign(total)
     return PaymentShares(cash=cash, card=card, other=total - cash - card)
 
@@ -97,9 +97,11 @@ def _is_repeated_total(total: Decimal, line_totals: Sequence[Decimal], *, tax: D
 
 
 def _sum_taxes(lines: Sequence[LineDraft]) -> Decimal:
+    """Return the receipt's tax. The same tax on lines of different value is a repetition."""
     taxed_lines = [line for line in lines if line.tax_amount]
     taxes = [line.tax_amount for line in taxed_lines]
-    has_equal_lines = len({line.quantity * line.unit_price for line in taxed_lines}) == 1
+    list_totals = {line.quantity * line.unit_price for line in taxed_lines}
+    has_equal_lines = len(list_totals) == 1 and ZERO not in list_totals
     return sum(taxes, ZERO) if has_equal_lines else _sum_unless_repeated(taxes)
 
 

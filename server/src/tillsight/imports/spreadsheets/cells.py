@@ -11,10 +11,13 @@ Cell = str | Decimal | datetime | time
 
 CACHE_SIZE = 8192
 MAX_TEXT_LENGTH = 200
+NULL_MARKERS = frozenset(["", "-", "–", "—", "N/A", "n/a", "NA", "NULL", "null", "NaN", "nan"])
 CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u200b\ufeff\ud800-\udfff]")
 LATIN_ACCENTS = re.compile("[\u0300-\u036f]")
 ASCII_PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~]")
 FLOAT_IDENTIFIER = re.compile(r"([0-9]+)[.,]00?")
+# Points and plain spaces are not removed: real article numbers contain them.
+GROUPED_IDENTIFIER = re.compile("[0-9]{1,3}([,\u00a0\u202f][0-9]{3})+")
 EXPONENT_IDENTIFIER = re.compile(r"([0-9])(?:[.,]([0-9]+))?[Ee]\+([0-9]{1,2})")
 
 
@@ -22,6 +25,7 @@ class CellError(Exception):
     """The message continues the sentence that starts with the cell's value."""
 
 
+@lru_cache(CACHE_SIZE)
 def format_cell(cell: Cell) -> str:
     """Return `cell` as NFC text with single spaces and no control characters."""
     text = f"{cell:f}" if isinstance(cell, Decimal) else str(cell)
@@ -36,11 +40,14 @@ def fold_text(text: str) -> str:
     return " ".join(ASCII_PUNCTUATION.sub(" ", unaccented_text).upper().casefold().split())
 
 
+@lru_cache(CACHE_SIZE)
 def parse_identifier(cell: Cell) -> str:
     """Return an identifier without the number formatting that a spreadsheet applied to it."""
     text = format_cell(cell)
     if len(text) > MAX_TEXT_LENGTH:
         raise CellError(f"is longer than {MAX_TEXT_LENGTH} characters")
+    if GROUPED_IDENTIFIER.fullmatch(str(cell)):
+        return re.sub("[, ]", "", text)
     if match := FLOAT_IDENTIFIER.fullmatch(text):
         return match[1]
     if match := EXPONENT_IDENTIFIER.fullmatch(text):

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 
 from tillsight.core.errors import InvalidInputError
-from tillsight.imports.spreadsheets.cells import Cell, fold_text, format_cell
+from tillsight.imports.spreadsheets.cells import NULL_MARKERS, Cell, fold_text, format_cell
 from tillsight.imports.spreadsheets.dates import split_timestamp
 from tillsight.imports.spreadsheets.tables import Table, TableSchema
 
@@ -15,9 +15,11 @@ CellsByField = dict[str, Cell]
 MAX_CELL_LENGTH = 1000
 MAX_LABEL_LENGTH = 100
 TOTALS_LABEL = re.compile(
-    r"(.+ )?(sub)?totals?|totals? (sales|amount|general|for .+|\d+ (rows|items|products|receipts))"
-    r"|sum|summe|gesamt(summe|ergebnis)?|totaal|totale|totaux|suma|(genel )?toplam|合計|合计|итого"
+    r"(grand |sub ?|daily |day |report )?totals?"
+    r"|totals? (sales|amount|general|for .+|\d+ (rows|items|products|receipts))"
+    r"|sum|summe|gesamt(summe|ergebnis)?|totaal|totale|totaux|suma|(genel )?toplam|合計|合计"
 )
+# Text without digits, or with a word and a space. A lone identifier is a truncated data row.
 NOTE = re.compile(r"\D+|.*[^\W\d]{2}.* .*|.* .*[^\W\d]{2}.*")
 
 
@@ -57,14 +59,18 @@ def _validate_column_count(
 
 def _is_data_row(row: Sequence[Cell], cells: CellsByField, *, key_fields: frozenset[str]) -> bool:
     if "date" in cells and split_timestamp(cells["date"])[0]:
-        return True
+        # A daily subtotal has a date, and its label in place of the receipt number or the product.
+        label = cells.get("receipt_number", cells.get("product_name", ""))
+        return not TOTALS_LABEL.fullmatch(str(label).lower().rstrip(":"))
     texts = [format_cell(cell)[:MAX_LABEL_LENGTH] for cell in row if cell != ""]
     if len(texts) == 1 and "name" not in cells and NOTE.fullmatch(texts[0]):
         return False
-    key_count = len(key_fields & cells.keys())
-    if key_count > 1 and "date" not in key_fields:
-        return True
-    if TOTALS_LABEL.fullmatch(fold_text(texts[0])):
-        return False
+    key_count = sum(cells.get(field, "") not in NULL_MARKERS for field in key_fields)
+    label = fold_text(texts[0])
+    has_totals_label = TOTALS_LABEL.fullmatch(label) is not None
+    if "date" in key_fields:
+        is_totals_row = has_totals_label or label.endswith(" total")
+    else:
+        is_totals_row = has_totals_label and key_count <= 1
     # With a single key column, unlabelled totals cannot be told from a row with a missing value.
-    return key_count > 0 or (len(key_fields) == 1 and bool(cells))
+    return not is_totals_row and (key_count > 0 or (len(key_fields) == 1 and bool(cells)))

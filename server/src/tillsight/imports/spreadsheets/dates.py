@@ -40,6 +40,7 @@ CLOCK_TIME = re.compile(
 SHORT_TIME = re.compile(r"([0-9]{1,2})(?:[.h]([0-9]{2})(?:\.([0-9]{2}))?)?( ?[AaPp][Mm])?")
 
 
+@lru_cache(CACHE_SIZE)
 def split_timestamp(cell: Cell) -> tuple[DateReadings, time | None]:
     """Return the date of `cell` under each order with which it is valid, and its time."""
     if isinstance(cell, datetime):
@@ -53,6 +54,7 @@ def split_timestamp(cell: Cell) -> tuple[DateReadings, time | None]:
     return _list_date_readings(text), None
 
 
+@lru_cache(CACHE_SIZE)
 def parse_timestamp(cell: Cell, order: DateOrder | None) -> tuple[date, time | None]:
     readings, clock_time = split_timestamp(cell)
     dates = {day for reading_order, day in readings.items() if order in (None, reading_order)}
@@ -69,6 +71,7 @@ def parse_timestamp(cell: Cell, order: DateOrder | None) -> tuple[date, time | N
     return day, clock_time
 
 
+@lru_cache(CACHE_SIZE)
 def parse_time(cell: Cell) -> time:
     if isinstance(cell, time):
         return cell

@@ -15,7 +15,8 @@ Synonyms = Mapping[str, str]
 CURRENCY_CODES = "|".join(sorted(list_currencies()))
 # The suffixes in "Total (EUR)", "Total €", "total_usd", "Tax 5%" and "Price [Main]".
 ANNOTATION = re.compile(
-    rf"\(({CURRENCY_CODES})\)|[$£¥\u20a0-\u20c0]|[ _](usd|eur|gbp|cad|aud|inr)$"
+    rf"\((in )?({CURRENCY_CODES}|(\w+/)?kg|kilo|pcs|units?|[dmyhs/.: -]+)\)"
+    r"|[$£¥\u20a0-\u20c0]|[ _](usd|eur|gbp|cad|aud|inr)$"
     r"|\d[\d.,]* ?%|(?<=\w) ?\[.*\]",
     re.IGNORECASE,
 )
@@ -69,8 +70,20 @@ def parse_column_overrides(assignments: Sequence[str], *, synonyms: Synonyms) ->
 
 
 def _pop_best_indexes(indexes_by_key: dict[str, list[int]], ranked_names: str) -> list[int]:
-    for names in ranked_names.split(",") if ranked_names else []:
-        keys = [normalize_header(name) for name in names.split("|")]
-        if indexes := [index for key in keys for index in indexes_by_key.pop(key, [])]:
-            return indexes
-    return []
+    ranks = _parse_ranks(ranked_names)
+    keys = ranks.keys() & indexes_by_key.keys()
+    if not keys:
+        return []
+    best_rank = min(ranks[key] for key in keys)
+    best_keys = [key for key in keys if ranks[key] == best_rank]
+    return sorted(index for key in best_keys for index in indexes_by_key.pop(key))
+
+
+@lru_cache(CACHE_SIZE)
+def _parse_ranks(ranked_names: str) -> dict[str, int]:
+    return {
+        normalize_header(name): rank
+        for rank, names in enumerate(ranked_names.split(","))
+        for name in names.split("|")
+        if name
+    }

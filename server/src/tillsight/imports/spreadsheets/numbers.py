@@ -47,6 +47,7 @@ def list_number_readings(text: str) -> Mapping[DecimalSeparator, Decimal]:
     }
 
 
+@lru_cache(CACHE_SIZE)
 def parse_number(cell: Cell, separator: DecimalSeparator | None) -> Decimal:
     """Return the value of `cell`. `separator` applies only to text with two readings."""
     if isinstance(cell, Decimal):

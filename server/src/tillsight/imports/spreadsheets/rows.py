@@ -9,6 +9,7 @@ from typing import TypeVar
 from tillsight.core.errors import InvalidInputError
 from tillsight.imports.spreadsheets.cells import (
     MAX_TEXT_LENGTH,
+    NULL_MARKERS,
     Cell,
     CellError,
     format_cell,
@@ -22,7 +23,6 @@ from tillsight.imports.spreadsheets.profiles import TableProfile
 ValueT = TypeVar("ValueT")
 
 MAX_QUOTED_LENGTH = 60
-NULL_MARKERS = frozenset(["", "-", "–", "—", "N/A", "n/a", "NA", "NULL", "null", "NaN", "nan"])
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -47,8 +47,7 @@ class Row:
         return field in self.context.profile.filled_fields
 
     def has_value(self, field: str) -> bool:
-        cell = self.cells.get(field, "")
-        return not isinstance(cell, str) or cell not in NULL_MARKERS
+        return self.cells.get(field, "") not in NULL_MARKERS
 
     def get_text(self, field: str) -> str:
         return format_cell(self.cells[field])[:MAX_TEXT_LENGTH] if self.has_value(field) else ""

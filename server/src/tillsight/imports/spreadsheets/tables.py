@@ -63,6 +63,10 @@ class Table:
     def get_header(self, field: str) -> str:
         return self.headers[self.column_indexes[field]]
 
+    def list_ignored_headers(self) -> list[str]:
+        indexes = self.column_indexes.values()
+        return [text for index, text in enumerate(self.headers) if text and index not in indexes]
+
 
 def find_tables(
     path: Path, *, schema: TableSchema, options: ReadOptions
