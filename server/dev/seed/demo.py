@@ -4,6 +4,8 @@ from sqlalchemy import text
 
 from dev.seed.businesses import seed_business
 from dev.seed.documents import seed_documents
+from dev.seed.expenses import seed_expenses
+from dev.seed.inventory import seed_inventory
 from dev.seed.operations import seed_operations
 from dev.seed.products import seed_products
 from dev.seed.profiles import BUSINESS_PROFILES
@@ -12,7 +14,7 @@ from dev.seed.users import seed_users
 from tillsight.core.database import open_transaction
 
 DEFAULT_HISTORY_DAYS = 397  # 13 months.
-SUBJECT_SEEDS = (seed_operations, seed_documents, seed_products)
+SUBJECT_SEEDS = (seed_operations, seed_documents, seed_products, seed_inventory, seed_expenses)
 
 
 def seed_demo(*, history_days: int) -> None:

@@ -44,6 +44,8 @@ CATEGORY = Column("category", "Category")
 RECEIPT_NUMBER = Column("number", "Receipt")
 
 TURNOVER = Column("turnover", "Turnover", ColumnType.MONEY, is_kpi=True)
+# The turnover of a subset of receipts. Only a total that equals the Dashboard's is "Turnover".
+SPENT = Column("turnover", "Spent", ColumnType.MONEY, is_kpi=True)
 TURNOVER_SHARE = build_share_column("turnover")
 NET = Column("net", "Net sales", ColumnType.MONEY)
 TAX = Column("tax", "Tax", ColumnType.MONEY, is_kpi=True)

@@ -14,6 +14,7 @@ from tillsight.businesses.periods import DateRange
 from tillsight.reports.schemas import ChartType, ColumnType, ParamDef, ReportCategory, ReportIcon
 
 ROW_LIMIT = 5000
+IS_SUBTOTAL_KEY = "is_subtotal"
 SUMMED_TYPES = (ColumnType.INTEGER, ColumnType.QUANTITY, ColumnType.MONEY)
 
 Row = Mapping[str, Any]
@@ -28,6 +29,7 @@ class Column:
     type: ColumnType = ColumnType.TEXT
     _: KW_ONLY
     formula: Formula | None = None
+    note: str | None = None
     is_additive: bool = True
     is_kpi: bool = False
     is_cost: bool = False

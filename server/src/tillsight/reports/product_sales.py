@@ -23,6 +23,18 @@ def calculate_gross_profit(row: Row) -> Decimal:
     return Decimal(row["costed_net"] - row["cost"])
 
 
+def calculate_unknown_cost_sales(row: Row) -> Decimal:
+    """Return the net sales of the lines that have no cost."""
+    return Decimal(row["net"] - row["costed_net"])
+
+
+UNKNOWN_COST_SALES = Column(
+    "unknown_cost_sales",
+    "Sales with no cost",
+    ColumnType.MONEY,
+    formula=lambda row, _: calculate_unknown_cost_sales(row),
+    is_cost=True,
+)
 COST_OF_GOODS = Column(
     "cost",
     "Cost of goods",
@@ -54,7 +66,7 @@ def list_unknown_cost_notes(sums: Row) -> list[str]:
     """Return the note on sales without a cost, if `sums` includes any."""
     if sums["line_count"] == sums["costed_line_count"]:
         return []
-    share = calculate_percentage(sums["net"] - sums["costed_net"], whole=sums["net"])
+    share = calculate_percentage(calculate_unknown_cost_sales(sums), whole=sums["net"])
     subject = f"{share}% of sales" if share and 0 < share <= 100 else "Some sales"
     return [f"{subject} have no known cost. Profit and margin leave those sales out."]
 

@@ -6,7 +6,9 @@ from datetime import date, datetime
 from decimal import Decimal
 from itertools import product
 from typing import Any
+from uuid import UUID
 
+from babel.numbers import get_currency_precision
 from sqlalchemy import (
     ColumnElement,
     Date,
@@ -24,7 +26,9 @@ from sqlalchemy import (
 from tillsight.auth.scope import BranchScope
 from tillsight.businesses.models import Branch, StaffMember
 from tillsight.businesses.periods import ONE_DAY, DateRange, Period, calculate_period_range
+from tillsight.businesses.service import list_branches
 from tillsight.core.sql import AnySelect
+from tillsight.documents.models import Document
 from tillsight.reports.definitions import ROW_LIMIT, ReportContext, ReportData, Row
 from tillsight.rollups.queries import build_hourly_sales_filter, build_sales_total_columns
 from tillsight.sales.enums import ReceiptStatus, ReceiptType
@@ -55,7 +59,21 @@ def fetch_data(context: ReportContext, statement: AnySelect) -> ReportData:
     return ReportData(rows, sums=sums, omitted_row_count=rows[0]["row_count"] - len(rows))
 
 
-def sum_rows(rows: Sequence[Row]) -> Row:
+def load_branch_names(context: ReportContext) -> dict[UUID, str]:
+    return {branch.id: branch.name for branch in list_branches(context.db, scope=context.scope)}
+
+
+def round_amount(context: ReportContext, amount: ColumnElement[Any]) -> ColumnElement[Decimal]:
+    """Round a calculated amount before it is summed, so that the rows add up to their total."""
+    return func.round(amount, get_currency_precision(context.business.currency), type_=Numeric())
+
+
+def build_document_currency(context: ReportContext) -> Label[Any]:
+    """A document without amounts has no currency, and is listed under the business's."""
+    return func.coalesce(Document.currency, context.business.currency).label("currency")
+
+
+def sum_rows(rows: Sequence[Row]) -> defaultdict[str, Any]:
     """Sum the numeric values of `rows` by key. A key without values reads as zero."""
     sums: defaultdict[str, Decimal] = defaultdict(Decimal)
     for row in rows:

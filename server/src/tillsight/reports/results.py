@@ -10,7 +10,15 @@ from tillsight.live.tills import list_silent_tills
 from tillsight.reports.cells import format_row, format_totals
 from tillsight.reports.charts import build_chart
 from tillsight.reports.columns import CURRENCY, PERIOD, PERIOD_COLUMNS
-from tillsight.reports.definitions import ROW_LIMIT, Column, Report, ReportContext, ReportData, Row
+from tillsight.reports.definitions import (
+    IS_SUBTOTAL_KEY,
+    ROW_LIMIT,
+    Column,
+    Report,
+    ReportContext,
+    ReportData,
+    Row,
+)
 from tillsight.reports.parameters import get_interval, get_row_limit
 from tillsight.reports.pickers import get_picker_item
 from tillsight.reports.product_sales import MARGIN, list_unknown_cost_notes
@@ -49,6 +57,7 @@ def build_result(
         currency=currency,
         currency_column=columns.index(CURRENCY) if CURRENCY in columns else None,
         rows=[format_row(row, columns=columns, sums=sums, currency=currency) for row in rows],
+        subtotal_rows=[index for index, row in enumerate(rows) if row.get(IS_SUBTOTAL_KEY)],
         totals=total_rows[0] if total_rows else None,
         other_currency_totals=total_rows[1:],
         kpi_columns=[
@@ -94,8 +103,8 @@ def _list_notes(
         notes += list_unknown_cost_notes(sums)
     if (limit := get_row_limit(context)) < min(ROW_LIMIT, data.row_count):
         notes.append(f"Showing the top {limit} of {data.row_count:,}. The total covers them all.")
-    notes += data.notes
-    return [*notes, report.note] if report.note else notes
+    fixed_notes = [report.note, *(column.note for column in columns)]
+    return [*notes, *data.notes, *filter(None, fixed_notes)]
 
 
 def _build_branch_label(context: ReportContext) -> str:

@@ -154,6 +154,7 @@ class ReportResult(Schema):
         description="The column with each row's currency code, which overrides `currency`."
     )
     rows: list[list[Cell]]
+    subtotal_rows: list[int] = Field(description="The indexes of the `rows` to emphasize.")
     totals: list[Cell] | None = Field(
         description="Covers all `rowCount` rows. The first cell is null: show a label there."
     )

@@ -1,13 +1,29 @@
 """All reports in display order. Each module holds definitions beside their query functions."""
 
 from tillsight.core.errors import NotFoundError
-from tillsight.reports.catalog import customers, products, sales_over_time
+from tillsight.reports.catalog import (
+    branches,
+    customers,
+    products,
+    profit,
+    purchases,
+    sales_breakdowns,
+    sales_over_time,
+    staff_activity,
+    stock,
+)
 from tillsight.reports.definitions import Report
 
 REPORTS = [
     *sales_over_time.REPORTS,
+    *sales_breakdowns.REPORTS,
+    *staff_activity.REPORTS,
     *customers.REPORTS,
     *products.REPORTS,
+    *branches.REPORTS,
+    *stock.REPORTS,
+    *purchases.REPORTS,
+    *profit.REPORTS,
 ]
 REPORTS_BY_ID = {report.id: report for report in REPORTS}
 

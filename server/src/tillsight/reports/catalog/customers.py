@@ -54,7 +54,6 @@ MIN_VISITS_PARAM = build_choice_param(
 
 CUSTOMER = Column("customer", "Customer")
 VISITS = replace(columns.RECEIPT_COUNT, label="Visits")
-SPENT = replace(columns.TURNOVER, label="Spent")
 LAST_VISIT = Column("last_visit", "Last visit", ColumnType.DATE)
 FIRST_VISITS = Column("first_visits", "New customers", ColumnType.INTEGER, is_kpi=True)
 REPEAT_VISITS = Column("repeat_visits", "Repeat visits", ColumnType.INTEGER, is_kpi=True)
@@ -182,8 +181,8 @@ REPORTS = [
         icon=ReportIcon.PEOPLE,
         params=[LIMIT_PARAM],
         query=query_top_customers,
-        columns=[CUSTOMER, SPENT, VISITS, columns.AVERAGE_RECEIPT, LAST_VISIT],
-        chart=Chart(ChartType.RANKING, CUSTOMER, [SPENT]),
+        columns=[CUSTOMER, columns.SPENT, VISITS, columns.AVERAGE_RECEIPT, LAST_VISIT],
+        chart=Chart(ChartType.RANKING, CUSTOMER, [columns.SPENT]),
         note=NAMED_CUSTOMERS_NOTE,
     ),
     Report(
@@ -215,12 +214,12 @@ REPORTS = [
         query=query_lapsed_customers,
         columns=[
             CUSTOMER,
-            SPENT,
+            columns.SPENT,
             VISITS,
             LAST_VISIT,
             Column("absent_days", "Days away", ColumnType.INTEGER, is_additive=False),
         ],
-        chart=Chart(ChartType.RANKING, CUSTOMER, [SPENT]),
+        chart=Chart(ChartType.RANKING, CUSTOMER, [columns.SPENT]),
         note="Visits and spending cover each customer’s whole history.",
     ),
     Report(
@@ -230,7 +229,7 @@ REPORTS = [
         description="How often customers come back",
         icon=ReportIcon.REPEAT,
         query=query_visit_frequency,
-        columns=[VISIT_BAND, CUSTOMER_COUNT, VISITS, SPENT, columns.TURNOVER_SHARE],
+        columns=[VISIT_BAND, CUSTOMER_COUNT, VISITS, columns.SPENT, columns.TURNOVER_SHARE],
         chart=Chart(ChartType.RANKING, VISIT_BAND, [CUSTOMER_COUNT]),
         note=NAMED_CUSTOMERS_NOTE,
     ),
@@ -244,7 +243,7 @@ REPORTS = [
         query=query_customer_history,
         columns=[
             columns.DATE,
-            SPENT,
+            columns.SPENT,
             columns.RECEIPT_NUMBER,
             Column("type", "Type"),
             columns.BRANCH,
