@@ -33,7 +33,7 @@ STOCKED_CATEGORIES = PERISHABLE_CATEGORIES | {"Pantry", "Wine and beer", "Soft d
 COUNT_INTERVAL_DAYS = 28
 # Each delivery fills up to TARGET_COVER_DAYS, so a product is low shortly before the next one.
 DELIVERY_INTERVAL_DAYS = 7
-TARGET_COVER_DAYS = 12
+TARGET_COVER_DAYS = 13
 WASTE_PROBABILITY = 0.02
 PERISHABLE_WASTE_PROBABILITY = 0.25
 WASTE_REASONS = ("Past its date", "Dropped", "Damaged packaging")

@@ -3,22 +3,14 @@
 from dataclasses import replace
 from decimal import Decimal
 
-from sqlalchemy import (
-    Numeric,
-    cast,
-    func,
-    select,
-)
+from sqlalchemy import Numeric, cast, func, select
 
 from tillsight.auth.permissions import PermissionCode
 from tillsight.businesses.models import Branch, DiningTable, Till
 from tillsight.core.money import calculate_percentage
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData, Row
-from tillsight.reports.parameters import (
-    INTERVAL_PARAM,
-    get_interval,
-)
+from tillsight.reports.parameters import INTERVAL_PARAM, get_interval
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
 from tillsight.reservations.models import Reservation, ReservationStatus
 from tillsight.rollups.models import HourlySales

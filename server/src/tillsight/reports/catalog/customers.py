@@ -3,17 +3,7 @@
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Integer,
-    Subquery,
-    and_,
-    case,
-    cast,
-    func,
-    literal,
-    select,
-)
+from sqlalchemy import ColumnElement, Integer, Subquery, and_, case, cast, func, literal, select
 
 from tillsight.businesses.models import Customer
 from tillsight.core.sql import AnySelect

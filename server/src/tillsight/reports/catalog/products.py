@@ -3,23 +3,14 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import (
-    case,
-    func,
-    select,
-)
+from sqlalchemy import case, func, select
 
 from tillsight.auth.models import User
 from tillsight.core.money import ZERO, calculate_percentage
 from tillsight.products.models import PriceChange, PriceChangeSource, Product
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData
-from tillsight.reports.parameters import (
-    INTERVAL_PARAM,
-    LIMIT_PARAM,
-    PRODUCT_PARAM,
-    get_interval,
-)
+from tillsight.reports.parameters import INTERVAL_PARAM, LIMIT_PARAM, PRODUCT_PARAM, get_interval
 from tillsight.reports.product_sales import (
     CATEGORY_NAME,
     MARGIN,

@@ -3,10 +3,7 @@
 from dataclasses import replace
 from decimal import Decimal
 
-from sqlalchemy import (
-    func,
-    select,
-)
+from sqlalchemy import func, select
 
 from tillsight.auth.permissions import PermissionCode
 from tillsight.core.money import calculate_percentage
@@ -22,9 +19,7 @@ from tillsight.reports.definitions import (
     ReportData,
     Row,
 )
-from tillsight.reports.parameters import (
-    LIMIT_PARAM,
-)
+from tillsight.reports.parameters import LIMIT_PARAM
 from tillsight.reports.product_sales import (
     COST_OF_GOODS,
     GROSS_PROFIT,

@@ -1,11 +1,6 @@
 """Inventory reports on supplier documents. Their amounts are costs."""
 
-from sqlalchemy import (
-    and_,
-    func,
-    or_,
-    select,
-)
+from sqlalchemy import and_, func, or_, select
 
 from tillsight.auth.permissions import PermissionCode
 from tillsight.documents.enums import (

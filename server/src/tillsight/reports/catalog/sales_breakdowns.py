@@ -2,17 +2,12 @@
 
 from decimal import Decimal
 
-from sqlalchemy import (
-    func,
-    select,
-)
+from sqlalchemy import func, select
 
 from tillsight.businesses.models import StaffMember
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData
-from tillsight.reports.product_sales import (
-    select_line_totals,
-)
+from tillsight.reports.product_sales import select_line_totals
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
 from tillsight.rollups.models import HourlySales
 from tillsight.sales.enums import ServiceType

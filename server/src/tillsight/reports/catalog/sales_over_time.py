@@ -3,13 +3,7 @@
 from collections.abc import Sequence
 from functools import partial
 
-from sqlalchemy import (
-    Integer,
-    case,
-    cast,
-    func,
-    select,
-)
+from sqlalchemy import Integer, case, cast, func, select
 
 from tillsight.businesses.periods import DateRange, Period, calculate_period_range
 from tillsight.reports import columns, queries

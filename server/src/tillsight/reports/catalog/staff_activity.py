@@ -2,18 +2,11 @@
 
 from dataclasses import replace
 
-from sqlalchemy import (
-    func,
-    select,
-    true,
-)
+from sqlalchemy import func, select, true
 
 from tillsight.auth.permissions import PermissionCode
 from tillsight.businesses.models import Branch, StaffMember, Till
-from tillsight.documents.enums import (
-    DocumentKind,
-    DocumentStatus,
-)
+from tillsight.documents.enums import DocumentKind, DocumentStatus
 from tillsight.documents.models import Document
 from tillsight.events.models import AuditEvent, AuditEventType
 from tillsight.live.models import Shift

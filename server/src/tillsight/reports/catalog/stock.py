@@ -3,12 +3,7 @@
 from dataclasses import replace
 from datetime import timedelta
 
-from sqlalchemy import (
-    and_,
-    case,
-    func,
-    select,
-)
+from sqlalchemy import Integer, Subquery, and_, case, cast, func, literal, select
 
 from tillsight.businesses.models import Branch
 from tillsight.businesses.periods import DateRange
@@ -18,13 +13,10 @@ from tillsight.inventory.stock_levels import select_stock_levels
 from tillsight.products.models import Product
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData
-from tillsight.reports.parameters import (
-    build_choice_param,
-)
-from tillsight.reports.product_sales import (
-    build_assortment_filter,
-)
+from tillsight.reports.parameters import build_choice_param
+from tillsight.reports.product_sales import build_assortment_filter
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
+from tillsight.rollups.models import HourlySales
 from tillsight.rollups.queries import select_product_sales
 
 SALES_RATE_DAY_COUNT = 28
