@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BranchComparison } from './BranchComparison';
 import { PeriodSwitch } from './PeriodSwitch';
+import { SilentTillNotice } from './SilentTillNotice';
 import { BRANCH_METRICS, useBranchSort } from './useBranchSort';
-import { useSalesRefresh } from './useSalesQueries';
+import { useBranchSummaries, useSalesRefresh } from './useSalesQueries';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { SelectChip } from '../../components/filters/SelectChip';
 import { ScrollPage } from '../../components/layout/ScrollPage';
@@ -12,6 +13,7 @@ import { ScrollPage } from '../../components/layout/ScrollPage';
 export function BranchesTab(): ReactElement {
   const { t } = useTranslation();
   const sort = useBranchSort();
+  const silentTills = useBranchSummaries().data?.silentTills ?? [];
   const refreshSales = useSalesRefresh();
   return (
     <>
@@ -28,6 +30,7 @@ export function BranchesTab(): ReactElement {
         />
       </FilterBar>
       <ScrollPage onRefresh={refreshSales}>
+        <SilentTillNotice tills={silentTills} />
         <BranchComparison sort={sort} />
       </ScrollPage>
     </>

@@ -24,14 +24,17 @@ function getLastParams(server: FakeServer, route = 'GET /summary') {
 }
 
 describe('Overview', () => {
-  it.each(['Up 8.4%', 'Down 2.1%', 'Receipts: 412', 'Average receipt: €30.31'])(
-    'shows "%s"',
-    async (label) => {
-      await renderApp();
+  it.each([
+    'Up 8.4%',
+    'Down 2.1%',
+    'Receipts: 412',
+    'Average receipt: €30.31',
+    'On open tables: €664.00',
+  ])('shows "%s"', async (label) => {
+    await renderApp();
 
-      expect(screen.getByLabelText(label)).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
 
   it("states the comparison time in the business's time zone", async () => {
     await renderApp();
@@ -58,6 +61,20 @@ describe('Overview', () => {
     await renderWithSummary({ other: '-0.02' });
 
     expect(screen.getByLabelText('Other: −€0.02')).toBeOnTheScreen();
+  });
+
+  it('warns that a silent till can make the totals incomplete', async () => {
+    const till = {
+      id: 'till',
+      name: 'Bar',
+      branchId: 'branch',
+      branchName: 'Quay',
+      lastSeenAt: null,
+    };
+
+    await renderWithSummary({ silentTills: [till] });
+
+    expect(screen.getByText('Bar at Quay is not reporting')).toBeOnTheScreen();
   });
 
   it('requests the selected branch', async () => {

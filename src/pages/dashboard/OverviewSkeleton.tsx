@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Shortcuts } from './Shortcuts';
 import { Card } from '../../components/Card';
 import { DONUT_SIZE } from '../../components/charts/DonutChart';
 import { Column, Row } from '../../components/layout/Stack';
@@ -20,6 +21,7 @@ export function OverviewSkeleton(): ReactElement {
           <Skeleton width="31%" height={36} />
         </Row>
       </Card>
+      <Shortcuts />
       <Card>
         <Skeleton width="28%" />
         <Row gap="lg">

@@ -7,6 +7,8 @@ import { OverviewSkeleton } from './OverviewSkeleton';
 import { PaymentsCard } from './PaymentsCard';
 import { SalesCharts } from './SalesCharts';
 import { hasSales } from './salesSeries';
+import { Shortcuts } from './Shortcuts';
+import { SilentTillNotice } from './SilentTillNotice';
 import { TopProductsCard } from './TopProductsCard';
 import { TurnoverCard } from './TurnoverCard';
 import { useSalesRefresh, useSalesSummary } from './useSalesQueries';
@@ -32,7 +34,9 @@ export function OverviewTab(): ReactElement {
       >
         {(summary) => (
           <ScrollPage onRefresh={refreshSales}>
+            <SilentTillNotice tills={summary.silentTills} />
             <TurnoverCard summary={summary} curveHeight={CURVE_HEIGHT} />
+            <Shortcuts />
             {hasSales(summary) ? (
               <>
                 <PaymentsCard summary={summary} />

@@ -7,6 +7,7 @@ import { ComparisonCaption } from './ComparisonCaption';
 import { PeriodStepper } from './PeriodStepper';
 import { buildCurveSeries } from './salesSeries';
 import { TurnoverChanges } from './TurnoverChanges';
+import { TurnoverStats } from './TurnoverStats';
 import type { SalesSummary } from '../../api/generated';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -14,8 +15,6 @@ import { LineChart } from '../../components/charts/LineChart';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/layout/Stack';
 import { ScalePressable } from '../../components/ScalePressable';
-import { StatRow } from '../../components/StatRow';
-import { formatNumber } from '../../domain/numbers';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -74,12 +73,7 @@ export function TurnoverCard({ summary, curveHeight }: TurnoverCardProps): React
         />
       </Column>
       <Divider />
-      <StatRow
-        stats={[
-          { label: t('dashboard.metrics.receiptCount'), value: formatNumber(summary.receiptCount) },
-          { label: t('dashboard.averageReceipt'), value: formatAmount(summary.averageReceipt) },
-        ]}
-      />
+      <TurnoverStats summary={summary} />
       {breakdownSheet.isOpen && <BreakdownSheet summary={summary} onClose={breakdownSheet.close} />}
     </Card>
   );

@@ -8,6 +8,8 @@ import { OverviewSkeleton } from './OverviewSkeleton';
 import { PaymentsCard } from './PaymentsCard';
 import { SalesCharts } from './SalesCharts';
 import { hasSales } from './salesSeries';
+import { Shortcuts } from './Shortcuts';
+import { SilentTillNotice } from './SilentTillNotice';
 import { TopProductsCard } from './TopProductsCard';
 import { TurnoverCard } from './TurnoverCard';
 import { useBranchSort } from './useBranchSort';
@@ -33,6 +35,7 @@ export function WideDashboard(): ReactElement {
     >
       {(summary) => (
         <ScrollPage onRefresh={refreshSales}>
+          <SilentTillNotice tills={summary.silentTills} />
           <Row gap="md" style={styles.columns}>
             <Column gap="md" style={styles.mainColumn}>
               <TurnoverCard summary={summary} curveHeight={CURVE_HEIGHT} />
@@ -46,6 +49,7 @@ export function WideDashboard(): ReactElement {
               )}
             </Column>
             <Column gap="md" style={styles.sideColumn}>
+              <Shortcuts />
               {hasSales(summary) && <PaymentsCard summary={summary} />}
               <BranchComparison sort={branchSort} />
             </Column>

@@ -18,11 +18,11 @@ export function useBranchSummaries(): QueryView<BranchSummaryPage> {
   return useCachedQuery(api.endpoints.listBranchSummaries, { period, date });
 }
 
-/** Refetches all sales queries together, so that the cards keep agreeing with each other. */
+/** Refetches the Dashboard's queries together, so that the cards keep agreeing with each other. */
 export function useSalesRefresh(): RefreshHandler {
   const dispatch = useAppDispatch();
   return () => {
-    dispatch(api.util.invalidateTags(['sales']));
+    dispatch(api.util.invalidateTags(['sales', 'live', 'documents']));
     return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
   };
 }
