@@ -1,1 +1,46 @@
-export const prices = {} as const;
+export const prices = {
+  subtitle: 'Applies to all branches',
+  lookupLabel: 'Barcode or name',
+  scan: 'Scan',
+  loadFailed: 'The product could not be looked up.',
+  introTitle: 'Change a price in seconds',
+  introMessage: 'Scan a barcode, type it, or search for a dish by name.',
+  notFoundTitle: 'Product not found',
+  notFoundMessage: 'Check the barcode, or search for the product by name.',
+  moreMatches: 'More products match. Keep typing to narrow the list.',
+  cost: 'cost {{amount}}',
+  currentPrice: 'Current price',
+  newPrice: 'New price',
+  margin: 'Margin {{margin}}',
+  save: 'Save',
+  saved: '{{name}} is now {{price}}',
+  priceChanged: 'Someone else changed this price. Check the current price and try again.',
+  errors: {
+    invalid: 'Enter the new price as a number',
+    notPositive: 'The price must be more than 0',
+    tooManyDecimals: 'Use at most 2 decimals and no thousands separator',
+    decimalsNotAllowed: 'Use a whole number without separators',
+    unchanged: 'This is already the price',
+  },
+  confirm: {
+    title: 'Change by more than 50%?',
+    message: '{{name}} goes from {{oldPrice}} to {{newPrice}} in all branches.',
+    action: 'Change',
+  },
+  scanner: {
+    title: 'Scan a barcode',
+    hint: 'Hold the barcode inside the frame',
+    torchOn: 'Turn the torch on',
+    torchOff: 'Turn the torch off',
+    typeInstead: 'Type it instead',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      'Tillsight needs the camera to read barcodes. It takes no pictures. You can also type the barcode above.',
+    openSettings: 'Open settings',
+  },
+  history: {
+    title: 'Recent changes on this device',
+    statuses: { sent: 'Sent', applied: 'Applied', failed: 'Failed' },
+    actions: { undo: 'Undo', retry: 'Retry' },
+  },
+} as const;
