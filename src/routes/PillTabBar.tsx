@@ -1,5 +1,5 @@
 import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
@@ -8,12 +8,15 @@ import { radii, shadows, sizes, spacing } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/ThemeContext';
 
 const MAX_TAB_WIDTH = 104;
+const EQUAL_TABS_MIN_WINDOW_WIDTH = 380;
 
 export const TAB_BAR_OVERLAP = sizes.tabBar + spacing.md;
 
 export function PillTabBar({ destinations, ...selectionProps }: MenuProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  // On a narrower window the longest label needs more than an equal share.
+  const hasEqualWidths = useWindowDimensions().width >= EQUAL_TABS_MIN_WINDOW_WIDTH;
   const gradientId = useId();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.lg);
   return (
@@ -36,7 +39,7 @@ export function PillTabBar({ destinations, ...selectionProps }: MenuProps): Reac
             {...selectionProps}
             destination={destination}
             labelPosition="below"
-            style={styles.tab}
+            style={[styles.tab, hasEqualWidths && styles.equalTab]}
           />
         ))}
       </View>
@@ -72,4 +75,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.full,
   },
+  equalTab: { flexBasis: 0 },
 }));

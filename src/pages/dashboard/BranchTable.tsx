@@ -58,7 +58,7 @@ export function BranchTable({
             label={t(`dashboard.metrics.${metric}`)}
             direction={metric === sort.metric ? sort.direction : undefined}
             onPress={() => sort.toggleSort(metric)}
-            style={getColumnStyle(metric)}
+            style={[getColumnStyle(metric), metric === 'turnover' && styles.shrinking]}
           />
         ))}
       </Row>
@@ -98,7 +98,8 @@ export function BranchTable({
 
 const styles = StyleSheet.create({
   table: { gap: 0, paddingVertical: spacing.xxs },
-  nameHeader: { flex: 1 },
+  nameHeader: { flexGrow: 1, flexShrink: 0 },
+  shrinking: { flexShrink: 1 },
   row: { justifyContent: 'flex-end', rowGap: spacing.xs, paddingVertical: spacing.md },
   name: { flex: 1, minWidth: MIN_NAME_WIDTH },
 });

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PriceChangeRecord, PriceChanges } from './usePriceChanges';
-import { Row } from '../../components/layout/Stack';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
 import { StatusLabel } from '../../components/StatusLabel';
@@ -58,15 +57,15 @@ export function PriceHistory({ changes }: { changes: PriceChanges }): ReactEleme
           title={record.productName}
           subtitle={`${formatAmount(record.oldPrice)} → ${formatAmount(record.newPrice)} · ${formatRecentTime(record.at)}`}
           trailing={
-            <Row gap="md">
-              {latestRecords.includes(record) && (
-                <HistoryAction record={record} changes={changes} />
-              )}
+            <>
               <StatusLabel
                 label={t(`prices.history.statuses.${record.status}`)}
                 tone={STATUS_TONES[record.status]}
               />
-            </Row>
+              {latestRecords.includes(record) && (
+                <HistoryAction record={record} changes={changes} />
+              )}
+            </>
           }
         />
       ))}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CameraDeniedCard } from './CameraDeniedCard';
 import { PriceEditor } from './PriceEditor';
@@ -14,7 +14,7 @@ import { Card } from '../../components/Card';
 import { SearchField } from '../../components/forms/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollPage } from '../../components/layout/ScrollPage';
-import { Column, Row } from '../../components/layout/Stack';
+import { Row } from '../../components/layout/Stack';
 import { EmptyState } from '../../components/states/EmptyState';
 import { BarcodeIcon, PriceIcon, ScanIcon } from '../../theme/icons';
 
@@ -46,8 +46,8 @@ export function PriceUpdateScreen(): ReactElement {
   return (
     <Screen isNarrow title={t('navigation.PriceUpdate')} subtitle={t('prices.subtitle')}>
       <ScrollPage>
-        <Row>
-          <Column isFlexible>
+        <Row wraps>
+          <View style={styles.lookupField}>
             <SearchField
               label={t('prices.lookupLabel')}
               icon={BarcodeIcon}
@@ -55,8 +55,10 @@ export function PriceUpdateScreen(): ReactElement {
               onChangeText={lookup.changeText}
               onSubmitEditing={lookup.submitText}
             />
-          </Column>
-          <Button variant="dark" icon={ScanIcon} label={t('prices.scan')} onPress={openScanner} />
+          </View>
+          <View style={styles.scanButton}>
+            <Button variant="dark" icon={ScanIcon} label={t('prices.scan')} onPress={openScanner} />
+          </View>
         </Row>
         {lookup.query && (
           <ProductResults key={lookup.query.barcode} query={lookup.query}>
@@ -96,3 +98,9 @@ export function PriceUpdateScreen(): ReactElement {
     </Screen>
   );
 }
+
+// The button moves to its own line when the field would be too narrow for a barcode.
+const styles = StyleSheet.create({
+  lookupField: { flexGrow: 100, flexBasis: 200 },
+  scanButton: { flexGrow: 1 },
+});
