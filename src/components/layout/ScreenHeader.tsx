@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsTablet } from '../../hooks/useIsTablet';
+import { usePermission } from '../../hooks/usePermissions';
 import { useAppSelector } from '../../redux/hooks';
 import { ChevronLeftIcon } from '../../theme/icons';
 import { spacing } from '../../theme/metrics';
 import { Avatar } from '../Avatar';
 import { IconButton } from '../IconButton';
 import { ScalePressable } from '../ScalePressable';
+import { BellButton } from './BellButton';
 import { Row } from './Stack';
 import { TitleBlock } from './TitleBlock';
 
@@ -19,12 +21,13 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-/** Shows the back button on a stack screen, and the avatar on a phone's tab screen. */
+/** Shows the back button on a stack screen, and the bell and a phone's avatar on a tab screen. */
 export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTab = useNavigationState((state) => state.type === 'tab');
   const isTablet = useIsTablet();
+  const canViewEvents = usePermission('event.view') !== undefined;
   const userName = useAppSelector((state) => state.session.account?.user.name ?? '');
   return (
     <Row gap="md" style={styles.header}>
@@ -45,6 +48,7 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
       )}
       <TitleBlock title={title} subtitle={subtitle} isLarge={isTab} />
       {actions}
+      {isTab && canViewEvents && <BellButton />}
     </Row>
   );
 }

@@ -1,0 +1,14 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+
+/** A new `openedAt` resets the list's filters, so that every unread event is shown. */
+export type ActivityParams = { openedAt: number } | undefined;
+
+/** Returns a function that opens the unfiltered event list. */
+export function useOpenEvents(): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const params: ActivityParams = { openedAt: Date.now() };
+    const tab = { screen: 'Events', params: { screen: 'Activity', params } };
+    navigation.dispatch(CommonActions.navigate('Main', tab, { pop: true }));
+  };
+}
