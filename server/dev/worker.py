@@ -1,5 +1,6 @@
 """The worker's development entry point: a thread pool with an embedded scheduler."""
 
+from dev.mailbox import write_to_mailbox
 from tillsight.worker import app
 
 WORKER_ARGUMENTS = [
@@ -17,4 +18,5 @@ WORKER_ARGUMENTS = [
 ]
 
 if __name__ == "__main__":
+    app.conf.update(mail_transport=write_to_mailbox)
     app.worker_main(WORKER_ARGUMENTS)

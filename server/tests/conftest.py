@@ -94,3 +94,21 @@ def branch_supervisor(client, business, branch):
 @pytest.fixture
 def advance_time(time_machine):
     return lambda **offset: time_machine.move_to(datetime.now(UTC) + timedelta(**offset))
+
+
+@pytest.fixture
+def user(business):
+    user = factories.create_user()
+    factories.grant_access(user, business)
+    return user
+
+
+@pytest.fixture
+def session(user, business):
+    return factories.create_session(user, business)
+
+
+@pytest.fixture
+def device(client, session):
+    """A client that is signed in as `user`."""
+    return ApiClient(client, session.token)

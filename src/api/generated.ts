@@ -3,6 +3,9 @@ export const addTagTypes = [
   "auth",
   "permissions",
   "account",
+  "notification-settings",
+  "sessions",
+  "deletion",
   "branches",
   "sales",
   "receipts",
@@ -12,6 +15,7 @@ export const addTagTypes = [
   "reservations",
   "documents",
   "products",
+  "reports",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -49,6 +53,28 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["auth"],
       }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg.passwordResetRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      confirmPasswordReset: build.mutation<
+        ConfirmPasswordResetApiResponse,
+        ConfirmPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset/confirm`,
+          method: "POST",
+          body: queryArg.passwordResetConfirmation,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       selectBusiness: build.mutation<
         SelectBusinessApiResponse,
         SelectBusinessApiArg
@@ -74,6 +100,74 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
         providesTags: ["account"],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/account/notification-settings` }),
+        providesTags: ["notification-settings"],
+      }),
+      updateNotificationSettings: build.mutation<
+        UpdateNotificationSettingsApiResponse,
+        UpdateNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/notification-settings`,
+          method: "PUT",
+          body: queryArg.notificationSettings,
+        }),
+        invalidatesTags: ["notification-settings"],
+      }),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: () => ({ url: `/account/sessions` }),
+        providesTags: ["sessions"],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/sessions/${queryArg.id}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["sessions"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: "POST",
+          body: queryArg.passwordChangeRequest,
+        }),
+        invalidatesTags: ["sessions"],
+      }),
+      getDeletionStatus: build.query<
+        GetDeletionStatusApiResponse,
+        GetDeletionStatusApiArg
+      >({
+        query: () => ({ url: `/account/deletion-request` }),
+        providesTags: ["deletion"],
+      }),
+      requestDeletion: build.mutation<
+        RequestDeletionApiResponse,
+        RequestDeletionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/deletion-request`,
+          method: "POST",
+          body: queryArg.passwordConfirmation,
+        }),
+        invalidatesTags: ["deletion"],
+      }),
+      withdrawDeletion: build.mutation<
+        WithdrawDeletionApiResponse,
+        WithdrawDeletionApiArg
+      >({
+        query: () => ({ url: `/account/deletion-request`, method: "DELETE" }),
+        invalidatesTags: ["deletion"],
       }),
       listBranches: build.query<ListBranchesApiResponse, ListBranchesApiArg>({
         query: () => ({ url: `/branches` }),
@@ -373,6 +467,44 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["products"],
       }),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: () => ({ url: `/reports` }),
+        providesTags: ["reports"],
+      }),
+      createReportRun: build.mutation<
+        CreateReportRunApiResponse,
+        CreateReportRunApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/reports/${queryArg.id}/runs`,
+          method: "POST",
+          body: queryArg.reportRunInput,
+        }),
+        invalidatesTags: ["reports"],
+      }),
+      searchReportOptions: build.query<
+        SearchReportOptionsApiResponse,
+        SearchReportOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/report-options/${queryArg.paramType}`,
+          params: {
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
+      getReportRun: build.query<GetReportRunApiResponse, GetReportRunApiArg>({
+        query: (queryArg) => ({
+          url: `/report-runs/${queryArg.id}`,
+          params: {
+            waitSeconds: queryArg.waitSeconds,
+          },
+        }),
+        providesTags: ["reports"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -392,6 +524,14 @@ export type RefreshSessionApiResponse =
 export type RefreshSessionApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ConfirmPasswordResetApiResponse = unknown;
+export type ConfirmPasswordResetApiArg = {
+  passwordResetConfirmation: PasswordResetConfirmation;
+};
 export type SelectBusinessApiResponse =
   /** status 200 Successful Response */ SessionTokens;
 export type SelectBusinessApiArg = {
@@ -405,6 +545,35 @@ export type ListPermissionsApiArg = void;
 export type GetAccountApiResponse =
   /** status 200 Successful Response */ Account;
 export type GetAccountApiArg = void;
+export type GetNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 Successful Response */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  notificationSettings: NotificationSettings;
+};
+export type ListSessionsApiResponse =
+  /** status 200 Successful Response */ SessionPage;
+export type ListSessionsApiArg = void;
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = {
+  id: string;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  passwordChangeRequest: PasswordChangeRequest;
+};
+export type GetDeletionStatusApiResponse =
+  /** status 200 Successful Response */ DeletionStatus;
+export type GetDeletionStatusApiArg = void;
+export type RequestDeletionApiResponse =
+  /** status 200 Successful Response */ DeletionStatus;
+export type RequestDeletionApiArg = {
+  passwordConfirmation: PasswordConfirmation;
+};
+export type WithdrawDeletionApiResponse = unknown;
+export type WithdrawDeletionApiArg = void;
 export type ListBranchesApiResponse =
   /** status 200 Successful Response */ BranchPage;
 export type ListBranchesApiArg = void;
@@ -578,6 +747,29 @@ export type ChangePriceApiResponse =
 export type ChangePriceApiArg = {
   priceChangeRequest: PriceChangeRequest;
 };
+export type ListReportsApiResponse =
+  /** status 200 Successful Response */ ReportPage;
+export type ListReportsApiArg = void;
+export type CreateReportRunApiResponse =
+  /** status 200 Successful Response */ ReportRunReference;
+export type CreateReportRunApiArg = {
+  id: string;
+  reportRunInput: ReportRunInput;
+};
+export type SearchReportOptionsApiResponse =
+  /** status 200 Successful Response */ PickerPage;
+export type SearchReportOptionsApiArg = {
+  paramType: "product" | "customer";
+  search?: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetReportRunApiResponse =
+  /** status 200 Successful Response */ ReportRunItem;
+export type GetReportRunApiArg = {
+  id: string;
+  waitSeconds?: number;
+};
 export type UserProfile = {
   id: string;
   name: string;
@@ -631,6 +823,14 @@ export type BodyCreateOauthToken = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type PasswordResetRequest = {
+  email: string;
+};
+export type PasswordResetConfirmation = {
+  email: string;
+  code: string;
+  newPassword: string;
+};
 export type SelectBusinessRequest = {
   businessId: string;
 };
@@ -657,6 +857,37 @@ export type PermissionPage = {
 export type Account = {
   user: UserProfile;
   businesses: BusinessItem[];
+};
+export type AuditEventType =
+  "receipt_cancel" | "line_delete" | "complimentary" | "discount";
+export type NotificationSettings = {
+  /** The types that raise a device notification. */
+  eventTypes: AuditEventType[];
+  dailySummary: boolean;
+  /** A cancellation above this amount is sent by e-mail. Null disables the alert. */
+  cancellationAlertAmount: string | null;
+};
+export type SessionItem = {
+  id: string;
+  deviceName: string | null;
+  createdAt: string;
+  lastActiveAt: string;
+  isCurrent: boolean;
+};
+export type SessionPage = {
+  items: SessionItem[];
+  nextCursor: string | null;
+};
+export type PasswordChangeRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type DeletionStatus = {
+  /** Null while no deletion is requested. */
+  eraseAt: string | null;
+};
+export type PasswordConfirmation = {
+  password: string;
 };
 export type BranchItem = {
   id: string;
@@ -880,8 +1111,6 @@ export type TillPage = {
   items: TillItem[];
   nextCursor: string | null;
 };
-export type AuditEventType =
-  "receipt_cancel" | "line_delete" | "complimentary" | "discount";
 export type AuditEventItem = {
   id: string;
   /** Increases in the order in which events reach the server. */
@@ -1261,16 +1490,172 @@ export type PriceChangeRequest = {
   oldPrice: string;
   newPrice: string;
 };
+export type ReportCategory =
+  "sales" | "customer" | "product" | "branch" | "inventory" | "profit_loss";
+export type ReportIcon =
+  | "calendar"
+  | "clock"
+  | "people"
+  | "payment"
+  | "percent"
+  | "receipt"
+  | "repeat"
+  | "warning"
+  | "trend"
+  | "tag"
+  | "category"
+  | "shop"
+  | "box"
+  | "truck";
+export type ParamType = "choice" | "product" | "customer";
+export type ParamOption = {
+  value: string;
+  label: string;
+};
+export type ParamDef = {
+  name: string;
+  type: ParamType;
+  required: boolean;
+  label: string;
+  default: string | null;
+  /** Empty unless `type` is choice. */
+  options: ParamOption[];
+};
+export type ReportDef = {
+  id: string;
+  category: ReportCategory;
+  title: string;
+  description: string;
+  icon: ReportIcon;
+  hasDateRange: boolean;
+  hasBranchFilter: boolean;
+  params: ParamDef[];
+};
+export type ReportPage = {
+  items: ReportDef[];
+  nextCursor: string | null;
+};
+export type ReportRunStatus = "queued" | "completed" | "failed";
+export type ReportRunReference = {
+  id: string;
+  status: ReportRunStatus;
+};
+export type ReportRunInput = {
+  /** Default: 29 days before `to`. */
+  from?: string | null;
+  /** Default: today. */
+  to?: string | null;
+  branchId?: string | null;
+  parameters?: {
+    [key: string]: string | number | null;
+  } | null;
+};
+export type PickerItem = {
+  id: string;
+  name: string;
+  /** The product's SKU or the customer's number. */
+  code: string;
+};
+export type PickerPage = {
+  items: PickerItem[];
+  nextCursor: string | null;
+};
+export type ParameterLabel = {
+  label: string;
+  value: string;
+};
+export type ColumnType =
+  | "text"
+  | "ordered_text"
+  | "integer"
+  | "quantity"
+  | "money"
+  | "unit_price"
+  | "percent"
+  | "date"
+  | "week"
+  | "month"
+  | "datetime"
+  | "duration";
+export type ChartType = "bar" | "ranking" | "line" | "donut" | "heat_map";
+export type DonutSlice = {
+  label: string;
+  value: string;
+  /** Null when `value` is not positive: list the slice but do not draw it. */
+  sharePercent: string | null;
+};
+export type ReportChart = {
+  type: ChartType;
+  /** The x axis, or the label of a ranking bar. */
+  labelColumn: number;
+  /** One series each. Only a line has several. */
+  valueColumns: number[];
+  /** Each distinct cell of this column is one line, or one row of a heat map. */
+  seriesColumn: number | null;
+  /** At most six. Empty unless `type` is donut. */
+  slices: DonutSlice[];
+};
+export type ReportResult = {
+  from: string | null;
+  to: string | null;
+  /** Null when the report has no branch filter. */
+  branchLabel: string | null;
+  parameterLabels: ParameterLabel[];
+  reportId: string;
+  title: string;
+  businessName: string;
+  generatedAt: string;
+  columns: string[];
+  columnTypes: ColumnType[];
+  currency: string;
+  /** The column with each row's currency code, which overrides `currency`. */
+  currencyColumn: number | null;
+  rows: (string | number | null)[][];
+  /** The indexes of the `rows` to emphasize. */
+  subtotalRows: number[];
+  /** Covers all `rowCount` rows. The first cell is null: show a label there. */
+  totals: (string | number | null)[] | null;
+  /** One more totals row for each further currency in `currencyColumn`. */
+  otherCurrencyTotals: (string | number | null)[][];
+  /** The cells of `totals` to show as cards. */
+  kpiColumns: number[];
+  chart: ReportChart | null;
+  notes: string[];
+  /** The number of rows before any limit. */
+  rowCount: number;
+  rowLimit: number;
+  /** True when rows past `rowLimit` were dropped. */
+  isCut: boolean;
+};
+export type ReportRunItem = {
+  id: string;
+  status: ReportRunStatus;
+  /** Null unless `status` is completed. */
+  result: ReportResult | null;
+};
 export const {
   useLogInMutation,
   useCreateOauthTokenMutation,
   useRefreshSessionMutation,
+  useRequestPasswordResetMutation,
+  useConfirmPasswordResetMutation,
   useSelectBusinessMutation,
   useLogOutMutation,
   useListPermissionsQuery,
   useLazyListPermissionsQuery,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+  useListSessionsQuery,
+  useLazyListSessionsQuery,
+  useRevokeSessionMutation,
+  useChangePasswordMutation,
+  useGetDeletionStatusQuery,
+  useLazyGetDeletionStatusQuery,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
   useListBranchesQuery,
   useLazyListBranchesQuery,
   useGetSummaryQuery,
@@ -1322,4 +1707,11 @@ export const {
   useGetProductQuery,
   useLazyGetProductQuery,
   useChangePriceMutation,
+  useListReportsQuery,
+  useLazyListReportsQuery,
+  useCreateReportRunMutation,
+  useSearchReportOptionsQuery,
+  useLazySearchReportOptionsQuery,
+  useGetReportRunQuery,
+  useLazyGetReportRunQuery,
 } = injectedRtkApi;

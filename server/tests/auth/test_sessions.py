@@ -1,27 +1,8 @@
 from datetime import UTC, datetime, timedelta
 
-import pytest
-
 from tests.support import factories
 from tests.support.assertions import select_fields
 from tests.support.clients import ApiClient, run_cli
-
-
-@pytest.fixture
-def user(business):
-    user = factories.create_user()
-    factories.grant_access(user, business)
-    return user
-
-
-@pytest.fixture
-def session(user, business):
-    return factories.create_session(user, business)
-
-
-@pytest.fixture
-def device(client, session):
-    return ApiClient(client, session.token)
 
 
 def refresh_session(client, refresh_token):

@@ -197,6 +197,15 @@ def test_logout_closes_the_socket(owner_socket, owner):
     assert owner_socket.wait_for_event("disconnect") == "server disconnect"
 
 
+def test_remote_sign_out_closes_the_socket(connect_socket, user, business, device):
+    remote_socket = connect_socket(factories.create_session(user, business).token)
+    remote_session = device.get_json("/account/sessions")["items"][0]
+
+    device.request("DELETE", f"/account/sessions/{remote_session['id']}")
+
+    assert remote_socket.wait_for_event("disconnect") == "server disconnect"
+
+
 def test_token_expiry_closes_the_socket(connect_socket, owner):
     expires_at = datetime.now(UTC) + timedelta(seconds=3)
     token = encode_access_token(replace(decode_access_token(owner.token), expires_at=expires_at))

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tillsight.auth.models import PermissionGrant, User, UserSession
 from tillsight.auth.permissions import PermissionCode
-from tillsight.auth.scope import BranchScope
+from tillsight.auth.scope import BranchScope, build_grant_scope
 from tillsight.auth.tokens import AccessClaims
 from tillsight.businesses.models import Business
 from tillsight.core.errors import ForbiddenError, UnauthorizedError
@@ -71,8 +71,5 @@ def load_caller(db: Session, *, claims: AccessClaims) -> Caller:
         return Caller(user, claims.session_id, member=None)
     if business is None:
         raise UnauthorizedError(f"access is revoked (businessId={claims.business_id})")
-    scopes = {
-        code: BranchScope(business, None if branch_ids is None else frozenset(branch_ids))
-        for _, _, code, branch_ids in rows
-    }
+    scopes = {code: build_grant_scope(business, branch_ids) for _, _, code, branch_ids in rows}
     return Caller(user, claims.session_id, Member(user, business, scopes))

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from tillsight.auth.permissions import PermissionCode, Role
 from tillsight.core.models import Base, BusinessId, CreatedAt, PrimaryKey
@@ -29,18 +29,26 @@ class Membership(Base):
     role: Mapped[Role]
 
 
-class PermissionGrant(Base):
-    __tablename__ = "permission_grants"
-    __table_args__ = (
-        ForeignKeyConstraint(
-            ["business_id", "user_id"],
-            ["memberships.business_id", "memberships.user_id"],
-            ondelete="CASCADE",
-        ),
-    )
+class MembershipRecord(Base):
+    """A row that is deleted with its membership."""
 
-    business_id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(primary_key=True)
+    __abstract__ = True
+
+    business_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+    user_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
+
+    @declared_attr.directive
+    @classmethod
+    def __table_args__(cls) -> tuple[ForeignKeyConstraint]:
+        membership_key = [Membership.business_id, Membership.user_id]
+        return (
+            ForeignKeyConstraint(["business_id", "user_id"], membership_key, ondelete="CASCADE"),
+        )
+
+
+class PermissionGrant(MembershipRecord):
+    __tablename__ = "permission_grants"
+
     code: Mapped[PermissionCode] = mapped_column(primary_key=True)
     # NULL grants all branches.
     branch_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))

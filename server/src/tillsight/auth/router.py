@@ -31,10 +31,8 @@ def log_in(db: Database, request: Request, body: LoginRequest) -> LoginResponse:
     limits = throttling.build_login_limits(
         email=body.email, client_address=get_client_address(request)
     )
-    throttling.record_attempt(db, limits=limits)
-    db.commit()  # Persist the attempt: a wrong password rolls the request back.
-    user = users.authenticate_user(db, email=body.email, password=body.password)
-    throttling.revert_attempt(db, limits=limits)
+    with throttling.limit_failed_attempts(db, limits=limits):
+        user = users.authenticate_user(db, email=body.email, password=body.password)
 
     account = memberships.get_account(db, user=user, server_ref=request.url.netloc)
     business_id = account.businesses[0].id if len(account.businesses) == 1 else None

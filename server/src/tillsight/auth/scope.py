@@ -49,3 +49,7 @@ class BranchScope:
         if self.branch_ids is None:
             return business_filter
         return and_(business_filter, branch_column.in_(self.branch_ids))
+
+
+def build_grant_scope(business: Business, branch_ids: list[UUID] | None) -> BranchScope:
+    return BranchScope(business, None if branch_ids is None else frozenset(branch_ids))

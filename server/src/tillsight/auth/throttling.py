@@ -1,6 +1,7 @@
 """Rate limits for credential checks. Counters are in PostgreSQL, so they hold without Redis."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -32,10 +33,7 @@ def build_login_limits(*, email: str, client_address: str) -> list[AttemptLimit]
 
 
 def record_attempt(db: Session, *, limits: Sequence[AttemptLimit]) -> None:
-    """Count one attempt against each limit, or raise 429 if one is exhausted.
-
-    The route commits after this call, so the count survives the rollback of a failed attempt.
-    """
+    """Count one attempt against each limit, or raise 429 if one is exhausted."""
     now = get_current_time()
     window_end = now + ATTEMPT_WINDOW
     is_expired = AttemptCounter.expires_at <= now
@@ -58,8 +56,13 @@ def record_attempt(db: Session, *, limits: Sequence[AttemptLimit]) -> None:
             )
 
 
-def revert_attempt(db: Session, *, limits: Sequence[AttemptLimit]) -> None:
-    """Decrement each counter, so that successful attempts do not consume the limit."""
+@contextmanager
+def limit_failed_attempts(db: Session, *, limits: Sequence[AttemptLimit]) -> Iterator[None]:
+    """Count the block as an attempt unless it succeeds. Commits, so only routes call it."""
+    record_attempt(db, limits=limits)
+    # Persist the attempt first: an exception in the block rolls the request back.
+    db.commit()
+    yield
     for limit in limits:
         db.execute(
             update(AttemptCounter)

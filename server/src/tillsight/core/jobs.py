@@ -1,11 +1,20 @@
 """The Celery application. Tasks are idempotent: a task whose worker dies is delivered again."""
 
+import logging
 from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from celery import Celery
+from kombu.exceptions import OperationalError
+from sqlalchemy.orm import Session
 
+from tillsight.core.database import run_after_commit
 from tillsight.core.settings import get_settings
+
+logger = logging.getLogger(__name__)
+
+enqueue_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-enqueuer")
 
 
 def build_celery_configuration() -> dict[str, object]:
@@ -35,6 +44,22 @@ def schedule_task(function: Callable[[], None], *, interval: timedelta) -> None:
 
     A run that is still queued when the next one is due is dropped.
     """
-    name, seconds = f"{function.__module__}.{function.__name__}", interval.total_seconds()
+    name, seconds = _get_task_name(function), interval.total_seconds()
     celery_app.task(name=name)(function)
     celery_app.add_periodic_task(seconds, celery_app.signature(name), name=name, expires=seconds)
+
+
+def enqueue_after_commit(db: Session, function: Callable[[], None]) -> None:
+    """Run a scheduled task ahead of its schedule. The caller never waits for Redis."""
+    run_after_commit(db, lambda: enqueue_executor.submit(_enqueue_task, _get_task_name(function)))
+
+
+def _enqueue_task(name: str) -> None:
+    try:
+        celery_app.send_task(name)
+    except OperationalError as error:
+        logger.warning("task %s was not enqueued and waits for its schedule: %s", name, error)
+
+
+def _get_task_name(function: Callable[[], None]) -> str:
+    return f"{function.__module__}.{function.__name__}"

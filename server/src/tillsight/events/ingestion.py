@@ -2,6 +2,7 @@ from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
+from tillsight.accounts.cancellation_alerts import queue_cancellation_alerts
 from tillsight.auth.permissions import PermissionCode
 from tillsight.businesses.models import Business, Till
 from tillsight.businesses.references import resolve_staff_id
@@ -19,7 +20,7 @@ from tillsight.realtime.rooms import list_branch_rooms
 def store_events(
     db: Session, *, business: Business, till: Till, raw_records: Sequence[object]
 ) -> BatchResponse:
-    """Store a batch and publish its new events."""
+    """Store a batch and announce its new events."""
     response = process_records(
         db,
         raw_records=raw_records,
@@ -31,11 +32,11 @@ def store_events(
     created_ids = [
         result.external_id for result in response.results if result.status is RecordStatus.CREATED
     ]
-    publish_after_commit(
-        db,
-        business_id=business.id,
-        load_events=lambda publisher_db: _load_realtime_events(publisher_db, till, created_ids),
-    )
+    events = _load_recent_events(db, till, created_ids)
+    queue_cancellation_alerts(db, business=business, events=events)
+    rooms = list_branch_rooms(business.id, PermissionCode.EVENT_VIEW, till.branch_id)
+    realtime_events = [RealtimeEvent(EventName.AUDIT_NEW, event, rooms) for event in events]
+    publish_after_commit(db, business_id=business.id, load_events=lambda _: realtime_events)
     return response
 
 
@@ -56,16 +57,15 @@ def _store_event(
     return status
 
 
-def _load_realtime_events(
+def _load_recent_events(
     db: Session, till: Till, external_ids: Sequence[str | None]
-) -> list[RealtimeEvent]:
+) -> list[AuditEventItem]:
     statement = select_event_items(user_id=None).where(
         AuditEvent.till_id == till.id,
         AuditEvent.external_id.in_(external_ids),
         AuditEvent.at >= get_window_start(),
     )
-    rooms = list_branch_rooms(till.business_id, PermissionCode.EVENT_VIEW, till.branch_id)
     return [
-        RealtimeEvent(EventName.AUDIT_NEW, AuditEventItem.model_validate(row), rooms)
+        AuditEventItem.model_validate(row)
         for row in db.execute(statement.order_by(AuditEvent.sequence)).mappings()
     ]
