@@ -5,7 +5,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.support import factories
-from tests.support.clients import ApiClient, TillClient
+from tests.support.clients import ApiClient, TillClient, run_cli
 from tests.support.receipts import build_line, build_receipt
 from tests.support.reports import run_report
 from tests.support.shops import create_shop
@@ -95,3 +95,14 @@ def test_receipt_discount_of_a_third_totals_the_receipt(owner, till, report_id):
     till.store_receipts(build_receipt("20.00", lines=lines, discountAmount="10.00"))
 
     assert read_turnover(run_report(owner, report_id)) == (20, 20)
+
+
+@pytest.mark.parametrize("report_id", BREAKDOWN_REPORT_IDS)
+def test_imported_sale_without_time_staff_or_tax_is_counted(
+    owner, business, branch, tmp_path, report_id
+):
+    path = tmp_path / "sales.csv"
+    path.write_text("Receipt number,Date,Product name,Quantity,Total\n1,2026-06-10,Soup,2,13.00\n")
+    run_cli("import-sales", path, "--business", business.id, "--branch", branch.id)
+
+    assert read_turnover(run_report(owner, report_id)) == (13, 13)

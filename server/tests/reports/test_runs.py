@@ -21,7 +21,7 @@ from tillsight.reports.models import ReportRun
 def enqueue_mock(monkeypatch):
     """Replace the broker, so that no worker receives a run."""
     mock = Mock()
-    monkeypatch.setattr(tasks.execute_run, "delay", mock)
+    monkeypatch.setattr(tasks.execute_run, "apply_async", mock)
     return mock
 
 
@@ -47,7 +47,7 @@ def test_failed_run_stays_failed_when_a_worker_receives_it_late(owner, enqueue_m
     advance_time(seconds=21)
     owner.get_json(path)
 
-    tasks.execute_run(*enqueue_mock.call_args.args)
+    tasks.execute_run(*enqueue_mock.call_args.args[0])
 
     assert owner.get_json(path)["status"] == "failed"
 

@@ -4,6 +4,7 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
+from kombu import Producer
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
@@ -33,7 +34,9 @@ def update_queued_run(db: Session, run_id: UUID, **values: object) -> ReportRun 
 
 def enqueue_run(run_id: UUID) -> None:
     try:
-        execute_run.delay(str(run_id))
+        # A pooled connection would retry an unreachable broker for seconds, blocking the request.
+        with celery_app.connection_for_write(transport_options={"max_retries": 0}) as connection:
+            execute_run.apply_async((str(run_id),), producer=Producer(connection))
     except Exception:
         logger.exception("report run could not be enqueued (id=%s)", run_id)
         _commit_update(run_id, status=ReportRunStatus.FAILED)
