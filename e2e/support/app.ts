@@ -34,3 +34,11 @@ export async function signIn(
   await submitSignIn(page, accounts[role]);
   await expect(getControl(page, 'heading', 'Payments')).toBeVisible();
 }
+
+/** The preview maps the page's visibility to the app's foreground and background states. */
+export function setVisibility(page: Page, visibilityState: DocumentVisibilityState): Promise<void> {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}

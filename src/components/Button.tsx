@@ -22,7 +22,7 @@ const VARIANT_COLORS: Record<
   text: { text: 'primaryText' },
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   variant?: ButtonVariant;

@@ -7,10 +7,15 @@ export type Appearance = 'system' | 'light' | 'dark';
 /** Device settings. They are persisted and survive sign-out. */
 export interface Preferences {
   appearance: Appearance;
+  isAppLockEnabled: boolean;
   lastBusinessId: string | null;
 }
 
-const initialState: Preferences = { appearance: 'system', lastBusinessId: null };
+const initialState: Preferences = {
+  appearance: 'system',
+  isAppLockEnabled: false,
+  lastBusinessId: null,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

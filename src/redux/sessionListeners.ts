@@ -25,6 +25,15 @@ export function addSessionListeners(startListening: StartListening): void {
   startListening({ actionCreator: sessionEnded, effect: clearOfflineCache });
 
   startListening({
+    predicate: (_action, state, previous) =>
+      state.session.tokens?.businessId !== previous.session.tokens?.businessId,
+    effect: (_action, listener) =>
+      listener.extra.crashReporter.setBusinessId(
+        listener.getState().session.tokens?.businessId ?? null,
+      ),
+  });
+
+  startListening({
     actionCreator: accessDenied,
     effect: (_action, { dispatch }) => {
       showErrorToast(i18n.t('errors.forbidden'));

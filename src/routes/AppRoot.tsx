@@ -5,9 +5,12 @@ import { type ReactElement, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
+import { ErrorBoundary } from './ErrorBoundary';
 import { SessionRouter } from './SessionRouter';
 import { ToastHost } from '../components/ToastHost';
 import { useAutomaticRefetch } from '../hooks/useAutomaticRefetch';
+import { AppLock } from '../pages/auth/AppLock';
+import { recoverFromCrash } from '../redux/crashRecovery';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { restoreState } from '../redux/persistence';
 import { libraryThemes } from '../theme/libraryThemes';
@@ -44,9 +47,13 @@ export function AppRoot(): ReactElement | null {
   }
   return (
     <ThemeContext value={scheme}>
-      <PaperProvider theme={libraryThemes[scheme].paper}>
-        <SessionRouter />
-      </PaperProvider>
+      <AppLock>
+        <PaperProvider theme={libraryThemes[scheme].paper}>
+          <ErrorBoundary onError={(error) => dispatch(recoverFromCrash(error))}>
+            <SessionRouter />
+          </ErrorBoundary>
+        </PaperProvider>
+      </AppLock>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ToastHost />
     </ThemeContext>

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { EmailParams } from '../pages/auth/ForgotPasswordScreen';
 import type { DocumentDetailParams } from '../pages/documents/DocumentDetailScreen';
 import type { DocumentsParams } from '../pages/documents/DocumentsScreen';
 import type { InvoiceViewParams } from '../pages/documents/InvoiceViewScreen';
@@ -41,6 +42,8 @@ export type RootStackParams = ToolParams & {
 
 export type AuthStackParams = {
   SignIn: undefined;
+  ForgotPassword: EmailParams;
+  ResetPassword: EmailParams;
 };
 
 export type ToolName = keyof ToolParams;

@@ -14,6 +14,7 @@ export function PasswordField(props: TextFieldProps): ReactElement {
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
+      returnKeyType="go"
       autoComplete="current-password"
       accessory={
         <IconButton

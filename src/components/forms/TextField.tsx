@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, type RefObject, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { FormField, type FormFieldProps } from './FormField';
@@ -13,6 +13,8 @@ export interface TextFieldProps extends FormFieldProps, Omit<TextInputProps, 'on
   icon?: Icon;
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
+  /** The field that the return key advances to. */
+  nextInputRef?: RefObject<TextInput | null>;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   icon: FieldIcon,
   error,
   accessory,
+  nextInputRef,
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -51,6 +54,10 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
+          {...(nextInputRef && { returnKeyType: 'next', submitBehavior: 'submit' })}
+          onSubmitEditing={
+            nextInputRef ? () => nextInputRef.current?.focus() : inputProps.onSubmitEditing
+          }
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}

@@ -1,10 +1,11 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppModal } from './AppModal';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { CloseIcon } from '../../theme/icons';
 import { radii, sizes, spacing, TRANSITION_DURATION_MS } from '../../theme/metrics';
@@ -40,14 +41,7 @@ export function BottomSheet({
   useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_DURATION_MS })), [offset]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal transparent onRequestClose={onClose}>
       <Pressable aria-hidden onPress={onClose} style={[StyleSheet.absoluteFill, styles.backdrop]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -83,7 +77,7 @@ export function BottomSheet({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -61,6 +61,8 @@ export const errors = {
   notFound: 'This is no longer available',
   rejected: 'Something went wrong',
   tooManyAttempts: 'Too many attempts. Try again in 15 minutes.',
+  crashMessage: 'This screen ran into a problem. Your business’s data is safe on the server.',
+  restart: 'Back to the start',
   shareFailed: 'The file could not be shared',
   offlineBanner: 'Offline – showing data from {{time}}',
   offlineBannerWithoutData: 'Offline',

@@ -1,21 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { AuthLayout } from './AuthLayout';
+import { EmailField } from './EmailField';
 import { useSignInForm } from './useSignInForm';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { FormCard } from '../../components/forms/FormCard';
 import { PasswordField } from '../../components/forms/PasswordField';
-import { TextField } from '../../components/forms/TextField';
-import { Column } from '../../components/layout/Stack';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Notice } from '../../components/Notice';
 import { useAppSelector } from '../../redux/hooks';
-import { InfoIcon, MailIcon } from '../../theme/icons';
+import { InfoIcon } from '../../theme/icons';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const form = useSignInForm();
+  const navigation = useNavigation();
+  const { email, password, mutation, submitForm } = useSignInForm();
   const hasSessionExpired = useAppSelector((state) => state.session.hasExpired);
   const passwordInputRef = useRef<TextInput>(null);
   return (
@@ -23,35 +25,29 @@ export function SignInScreen(): ReactElement {
       {hasSessionExpired && (
         <Notice tone="info" icon={InfoIcon} message={t('auth.sessionExpired')} />
       )}
-      <Card>
-        <Column gap="lg">
-          <TextField
-            {...form.emailField}
-            label={t('auth.email')}
-            icon={MailIcon}
-            inputMode="email"
-            autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordInputRef.current?.focus()}
-          />
-          <PasswordField
-            {...form.passwordField}
-            ref={passwordInputRef}
-            label={t('auth.password')}
-            returnKeyType="go"
-            onSubmitEditing={() => void form.submitForm()}
-          />
-          {form.requestError !== undefined && <Notice message={form.requestError} />}
-          <Button
-            label={t('auth.signIn')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </Column>
-      </Card>
+      <FormCard>
+        <EmailField {...email.inputProps} nextInputRef={passwordInputRef} />
+        <PasswordField
+          {...password.inputProps}
+          ref={passwordInputRef}
+          label={t('auth.password')}
+          onSubmitEditing={() => void submitForm()}
+        />
+        <SubmitButton
+          label={t('auth.signIn')}
+          mutation={mutation}
+          messagesByCode={{
+            invalid_credentials: t('auth.wrongCredentials'),
+            invalid_input: t('auth.invalidEmail'),
+          }}
+          onPress={submitForm}
+        />
+      </FormCard>
+      <Button
+        variant="text"
+        label={t('auth.reset.forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword', { email: email.value })}
+      />
     </AuthLayout>
   );
 }

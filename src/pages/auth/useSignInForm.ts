@@ -1,71 +1,39 @@
 import { modelName } from 'expo-device';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errors';
 import { useLogInMutation } from '../../api/generated';
-import { isValidEmail } from '../../domain/email';
+import { validateEmail, validatePassword } from '../../domain/credentials';
+import {
+  type CredentialField,
+  useCredentialField,
+  validateFields,
+} from '../../hooks/useCredentialField';
 import { useAppDispatch } from '../../redux/hooks';
 import { signedIn } from '../../redux/sessionSlice';
-import { playErrorHaptic } from '../../services/feedback';
-
-interface FieldProps {
-  value: string;
-  onChangeText: (text: string) => void;
-  error: string | undefined;
-}
 
 interface SignInForm {
-  emailField: FieldProps;
-  passwordField: FieldProps;
-  requestError: string | undefined;
-  isSubmitting: boolean;
+  email: CredentialField;
+  password: CredentialField;
+  mutation: { isLoading: boolean; error?: unknown };
   submitForm: () => Promise<void>;
 }
 
 export function useSignInForm(): SignInForm {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [logIn, { error, isLoading }] = useLogInMutation();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const emailError = isValidEmail(email) ? undefined : t('auth.invalidEmail');
-  const passwordError = password === '' ? t('auth.emptyPassword') : undefined;
+  const [logIn, mutation] = useLogInMutation();
+  const email = useCredentialField(validateEmail);
+  const password = useCredentialField(validatePassword);
 
   async function submitForm(): Promise<void> {
-    setWasSubmitted(true);
-    if (emailError || passwordError || isLoading) {
+    if (!validateFields(email, password) || mutation.isLoading) {
       return;
     }
     const { data } = await logIn({
-      loginRequest: { email: email.trim(), password, deviceName: modelName },
+      loginRequest: { email: email.value.trim(), password: password.value, deviceName: modelName },
     });
     if (data) {
       dispatch(signedIn(data));
-    } else {
-      playErrorHaptic();
     }
   }
 
-  return {
-    emailField: {
-      value: email,
-      onChangeText: setEmail,
-      error: wasSubmitted ? emailError : undefined,
-    },
-    passwordField: {
-      value: password,
-      onChangeText: setPassword,
-      error: wasSubmitted ? passwordError : undefined,
-    },
-    requestError:
-      error &&
-      getErrorMessage(error, {
-        invalid_credentials: t('auth.wrongCredentials'),
-        invalid_input: t('auth.invalidEmail'),
-      }),
-    isSubmitting: isLoading,
-    submitForm,
-  };
+  return { email, password, mutation, submitForm };
 }

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Viewfinder } from './Viewfinder';
@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout/Stack';
 import { Notice } from '../../components/Notice';
+import { AppModal } from '../../components/sheets/AppModal';
 import { playSelectionHaptic } from '../../services/feedback';
 import type { BarcodeScannerProps } from '../../services/nativeViews';
 import { useServices } from '../../services/ServicesContext';
@@ -46,13 +47,7 @@ export function ScannerModal({
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <AppModal onRequestClose={onClose}>
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <View style={[StyleSheet.absoluteFill, styles.camera]}>
@@ -98,7 +93,7 @@ export function ScannerModal({
           </Column>
         </View>
       </ThemeContext>
-    </Modal>
+    </AppModal>
   );
 }
 

@@ -1,0 +1,81 @@
+import xor from 'lodash/xor';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CancellationAlertRow } from './CancellationAlertRow';
+import { SwitchRow } from './SwitchRow';
+import { useNotificationSettings } from './useNotificationSettings';
+import { ListGroup } from '../../components/lists/ListGroup';
+import { QueryBoundary } from '../../components/states/QueryBoundary';
+import { ListSkeleton } from '../../components/states/Skeleton';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePermissionCheck } from '../../hooks/usePermissions';
+import { DiscountIcon, GiftIcon, MailIcon, ReceiptCancelIcon, TrashIcon } from '../../theme/icons';
+
+const EVENT_TYPES = ['receipt_cancel', 'line_delete', 'complimentary', 'discount'] as const;
+const EVENT_ICONS = {
+  receipt_cancel: ReceiptCancelIcon,
+  line_delete: TrashIcon,
+  complimentary: GiftIcon,
+  discount: DiscountIcon,
+};
+
+export function NotificationGroups(): ReactElement {
+  const { t } = useTranslation();
+  const { query, saveSettings } = useNotificationSettings();
+  const hasPermission = usePermissionCheck();
+  const isOffline = useIsOffline();
+  const canViewEvents = hasPermission('event.view');
+  const canViewSales = hasPermission('sales.view');
+  return (
+    <QueryBoundary
+      isInline
+      query={query}
+      skeleton={<ListSkeleton rowCount={4} />}
+      errorMessage={t('settings.notifications.loadFailed')}
+    >
+      {(settings) => (
+        <>
+          {canViewEvents && (
+            <ListGroup title={t('settings.notifications.title')}>
+              {EVENT_TYPES.map((type) => (
+                <SwitchRow
+                  key={type}
+                  icon={EVENT_ICONS[type]}
+                  title={t(`settings.notifications.eventTypes.${type}`)}
+                  isOn={settings.eventTypes.includes(type)}
+                  isDisabled={isOffline}
+                  onChange={() =>
+                    saveSettings({ ...settings, eventTypes: xor(settings.eventTypes, [type]) })
+                  }
+                />
+              ))}
+            </ListGroup>
+          )}
+          {(canViewSales || canViewEvents) && (
+            <ListGroup title={t('settings.mail.title')}>
+              {canViewSales && (
+                <SwitchRow
+                  icon={MailIcon}
+                  title={t('settings.mail.dailySummary')}
+                  subtitle={t('settings.mail.dailySummaryDetail')}
+                  isOn={settings.dailySummary}
+                  isDisabled={isOffline}
+                  onChange={(dailySummary) => saveSettings({ ...settings, dailySummary })}
+                />
+              )}
+              {canViewEvents && (
+                <CancellationAlertRow
+                  amount={settings.cancellationAlertAmount}
+                  onChange={(cancellationAlertAmount) =>
+                    saveSettings({ ...settings, cancellationAlertAmount })
+                  }
+                />
+              )}
+            </ListGroup>
+          )}
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
