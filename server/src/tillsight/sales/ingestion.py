@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, ColumnElement, Text, func, literal, select
 from sqlalchemy.orm import Session
 
 from tillsight.core.database import acquire_advisory_lock
@@ -106,7 +106,16 @@ def build_draft_filter(
 ) -> ColumnElement[bool]:
     """Return the WHERE condition that selects the stored receipts of `drafts`."""
     external_ids = [draft.external_id for draft in drafts]
-    return (Receipt.source_id == source.id) & build_any_filter(Receipt.external_id, external_ids)
+    condition = (Receipt.source_id == source.id) & build_any_filter(
+        Receipt.external_id, external_ids
+    )
+    # For a source that its statistics lack, the planner applies ANY only after reading all of the
+    # source's index entries. A range is always an index condition.
+    element = func.unnest(literal(external_ids, ARRAY(Text))).column_valued()
+    lowest, highest = select(func.min(element)), select(func.max(element))
+    return condition & Receipt.external_id.between(
+        lowest.scalar_subquery(), highest.scalar_subquery()
+    )
 
 
 def load_receipt_states(

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from tillsight.core.errors import ConflictError
 from tillsight.core.sql import build_any_filter
-from tillsight.imports.history import get_import, lock_imports
+from tillsight.imports.history import begin_batch, get_import
 from tillsight.imports.models import ImportReceipt, ImportStatus
 from tillsight.imports.sales.receipts import ImportedReceipt
 from tillsight.imports.sales.summary import SalesImportSummary
@@ -20,7 +20,7 @@ from tillsight.sales.models import Receipt
 from tillsight.sales.transitions import ReceiptState
 
 # Bounds the time for which a till can wait on a product or rollup row of the import.
-BATCH_ROW_COUNT = 2000
+BATCH_ROW_COUNT = 1000
 
 
 def split_by_branch(receipts: Iterable[ImportedReceipt]) -> Iterator[list[ImportedReceipt]]:
@@ -46,7 +46,7 @@ def import_batch(
     summary: SalesImportSummary,
 ) -> None:
     """Count `receipts` in `summary` and, unless it is a dry run, store the new ones."""
-    lock_imports(db, business_id=source.business.id)
+    begin_batch(db, business_id=source.business.id)
     drafts = []
     for receipt in receipts:
         if receipt.draft.status is ReceiptStatus.OPEN:

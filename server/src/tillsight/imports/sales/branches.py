@@ -32,7 +32,7 @@ class BranchResolver:
         if self._ignores_column or not row.has_column("branch"):
             name = self._get_default_name(row)
         elif not (name := row.get_identifier("branch")):
-            raise row.build_error("branch", "names no branch; complete it or pass --branch")
+            raise row.build_error("branch", "names no branch; fill it in or pass --branch ID")
         if name in self.stored_ids:
             return name
         key = fold_text(name)

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 from rich.progress import Progress
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from tillsight.businesses.models import Branch, Business
@@ -30,6 +31,8 @@ from tillsight.imports.spreadsheets.tables import ReadOptions
 from tillsight.imports.staging import StagingStore
 from tillsight.sales.drafts import ReceiptSource
 
+MIN_ROWS_FOR_ANALYZE = 10_000
+ANALYZED_TABLES = "receipts, receipt_lines, products, hourly_sales, monthly_product_sales"
 # Faster than pickle, which resolves every class again for each row.
 ROW_ADAPTER = TypeAdapter(SaleRow)
 
@@ -134,3 +137,6 @@ def _import_receipts(
     if summary.import_id:
         with open_transaction() as db:
             complete_import(db, import_id=summary.import_id)
+            if summary.files.row_count >= MIN_ROWS_FOR_ANALYZE:
+                # Reports on the new rows need statistics before autovacuum collects them.
+                db.execute(text(f"ANALYZE (SKIP_LOCKED) {ANALYZED_TABLES}"))
