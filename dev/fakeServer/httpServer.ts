@@ -2,6 +2,7 @@ import { createServer, type IncomingMessage, type Server } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { type Failure, type FakeResponse, FakeServer } from './FakeServer';
+import { attachRealtimeServer } from './realtimeServer';
 
 const FAILURES: Failure[] = [401, 403, 500, 'hang', 'offline'];
 const FAILURE_PATH_PREFIX = '/failure/';
@@ -40,7 +41,7 @@ async function handleRequest(
 
 export function createFakeHttpServer(): Server {
   const server = new FakeServer();
-  return createServer((request, response) => {
+  const httpServer = createServer((request, response) => {
     handleRequest(server, request)
       .then((result) =>
         result
@@ -52,4 +53,6 @@ export function createFakeHttpServer(): Server {
         response.writeHead(500, RESPONSE_HEADERS).end();
       });
   });
+  attachRealtimeServer(httpServer, server);
+  return httpServer;
 }

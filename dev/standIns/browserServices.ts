@@ -1,12 +1,21 @@
-import type { AxiosInstance } from 'axios';
-
 import { browserFileSharing } from './browserFileSharing';
 import { IframeDocument } from './IframeDocument';
+import { FakeBackgroundTask, FakeNotificationDisplay } from './push';
 import { acceptingBiometrics, noopCrashReporter } from './security';
 import { SimulatedBarcodeScanner } from './SimulatedBarcodeScanner';
 import { TextDatePicker } from './TextDatePicker';
 import type { SessionTokens } from '../../src/api/generated';
+import { createHttpClient } from '../../src/api/httpClient';
+import { createSocketChannel, createSocketIoOpener } from '../../src/infrastructure/socketChannel';
+import { createSocketPushGateway } from '../../src/infrastructure/socketPushGateway';
 import type { AppServices, Connectivity, SessionStorage } from '../../src/services/AppServices';
+
+declare global {
+  interface Window {
+    /** Lets the browser console and end-to-end tests read and tap notifications. */
+    notificationDisplay: FakeNotificationDisplay;
+  }
+}
 
 const SESSION_KEY = 'session';
 
@@ -27,9 +36,15 @@ const browserConnectivity: Connectivity = {
   },
 };
 
-export function createBrowserServices(httpClient: AxiosInstance): AppServices {
+export function createBrowserServices(apiUrl: string): AppServices {
+  const realtimeChannel = createSocketChannel(createSocketIoOpener(apiUrl));
+  window.notificationDisplay = new FakeNotificationDisplay();
   return {
-    httpClient,
+    httpClient: createHttpClient({ baseURL: apiUrl }),
+    realtimeChannel,
+    pushGateway: createSocketPushGateway(realtimeChannel),
+    notifications: window.notificationDisplay,
+    backgroundTask: new FakeBackgroundTask(),
     sessionStorage: browserSessionStorage,
     connectivity: browserConnectivity,
     crashReporter: noopCrashReporter,

@@ -13,7 +13,7 @@ const WINDOW_SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180
 const FLUSH_STEP_MS = 20;
 const FLUSH_STEP_COUNT = 5;
 
-interface RenderOptions {
+export interface RenderOptions {
   server?: FakeServer;
   /** Null starts signed out. */
   session?: SessionTokens | null;

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 import { FIXTURE_TIME } from '../fakeServer/businesses';
 
@@ -22,10 +23,16 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// The published mock of randomUUID returns undefined.
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual<{ randomUUID: () => string }>('node:crypto').randomUUID,
+}));
+
 const consoleError = jest.spyOn(console, 'error');
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(FIXTURE_TIME) });
+  AppState.currentState = 'active';
   await AsyncStorage.clear();
 });
 

@@ -4,9 +4,11 @@ import isNil from 'lodash/isNil';
 
 import type { SessionTokens } from '../../src/api/generated';
 import { createHttpClient } from '../../src/api/httpClient';
+import { createSocketChannel } from '../../src/infrastructure/socketChannel';
 import type { AppServices, SessionStorage } from '../../src/services/AppServices';
 import type { FakeServer } from '../fakeServer/FakeServer';
 import { IframeDocument } from '../standIns/IframeDocument';
+import { FakeBackgroundTask, FakeNotificationDisplay, FakePushGateway } from '../standIns/push';
 import { acceptingBiometrics, noopCrashReporter } from '../standIns/security';
 import { SimulatedBarcodeScanner } from '../standIns/SimulatedBarcodeScanner';
 import { TextDatePicker } from '../standIns/TextDatePicker';
@@ -60,6 +62,11 @@ function createMemorySessionStorage(initialSession: SessionTokens | null): Sessi
 export function createTestServices(server: FakeServer, session: SessionTokens | null): AppServices {
   return {
     httpClient: createHttpClient({ adapter: createFakeAdapter(server) }),
+    // The connection attempt never completes, so the app neither polls nor catches up.
+    realtimeChannel: createSocketChannel(() => () => undefined),
+    pushGateway: new FakePushGateway(),
+    notifications: new FakeNotificationDisplay(),
+    backgroundTask: new FakeBackgroundTask(),
     sessionStorage: createMemorySessionStorage(session),
     connectivity: { subscribe: () => () => undefined },
     crashReporter: noopCrashReporter,

@@ -28,6 +28,7 @@ interface PagedEndpoint<Args, PageData> {
 }
 
 export interface PagedQueryView<Data> extends QueryView<Data> {
+  isFetching: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
 }
@@ -58,6 +59,7 @@ export function usePagedQuery<Args, PageData extends Page>(
   const cached = useCacheEntry<PageData>(name, args, options);
   return {
     ...buildQueryView({ ...query, data, currentData }, cached),
+    isFetching: query.isFetching,
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetching) {

@@ -12,6 +12,7 @@ import memoize from 'lodash/memoize';
 
 import { connectionSlice } from './connectionSlice';
 import { filtersSlice } from './filtersSlice';
+import { addPushListeners } from './notifications/pushRegistration';
 import { addPersistenceListeners } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { addSessionListeners } from './sessionListeners';
@@ -39,6 +40,7 @@ function createStore(services: AppServices): AppStore {
   });
   addSessionListeners(listeners.startListening);
   addPersistenceListeners(listeners.startListening);
+  addPushListeners(listeners.startListening);
   return configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

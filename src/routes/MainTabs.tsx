@@ -7,6 +7,7 @@ import type { TabParams } from './routeParams';
 import { SideMenu } from './SideMenu';
 import { TabBarOverlapContext } from '../components/layout/usePageScrollProps';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { usePushNotifications } from '../hooks/usePushNotifications';
 import { playSelectionHaptic } from '../services/feedback';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -17,6 +18,7 @@ export function MainTabs(): ReactElement {
   // A user whose permissions allow no tab still needs the tools.
   const destinations = isTablet || tabs.length === 0 ? [...tabs, ...tools] : tabs;
   const Menu = isTablet ? SideMenu : PillTabBar;
+  usePushNotifications();
 
   return (
     <TabBarOverlapContext value={isTablet ? 0 : TAB_BAR_OVERLAP}>

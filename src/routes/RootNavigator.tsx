@@ -5,6 +5,7 @@ import { useDestinations } from './destinations';
 import { MainTabs } from './MainTabs';
 import type { RootStackParams } from './routeParams';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import { useRealtimeSync } from '../hooks/useRealtimeSync';
 import { SwitchBusinessScreen } from '../pages/auth/SwitchBusinessScreen';
 import { DocumentDetailScreen } from '../pages/documents/DocumentDetailScreen';
 import { InvoiceViewScreen } from '../pages/documents/InvoiceViewScreen';
@@ -20,6 +21,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 export function RootNavigator(): ReactElement {
   const { tools } = useDestinations();
+  useRealtimeSync();
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 
 import type { SessionTokens } from '../api/generated';
 import type { BarcodeScannerProps, DatePickerProps, HtmlDocumentViewProps } from './nativeViews';
+import type { BackgroundTask, NotificationDisplay, PushGateway } from './push';
+import type { RealtimeChannel } from './realtime';
 import type { Biometrics, CrashReporter } from './security';
 
 export type Unsubscribe = () => void;
@@ -26,6 +28,10 @@ export interface FileSharing {
 /** Everything that differs between a device, the browser preview and a test. */
 export interface AppServices {
   httpClient: AxiosInstance;
+  realtimeChannel: RealtimeChannel;
+  pushGateway: PushGateway;
+  notifications: NotificationDisplay;
+  backgroundTask: BackgroundTask;
   sessionStorage: SessionStorage;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

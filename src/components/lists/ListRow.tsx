@@ -11,12 +11,17 @@ import { ScalePressable } from '../ScalePressable';
 
 interface ListRowProps {
   title: ReactNode;
+  /** Truncates a longer title. */
+  maxTitleLines?: number;
   subtitle?: ReactNode;
   /** A plain icon. Use `leading` for an icon tile or an avatar. */
   icon?: Icon;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown below the row, at its full width. */
+  footer?: ReactNode;
   color?: ColorName;
+  hasUnreadDot?: boolean;
   hasChevron?: boolean;
   /** Outlines the row whose detail is open on a tablet. */
   isSelected?: boolean;
@@ -27,11 +32,14 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  maxTitleLines,
   subtitle,
   icon: RowIcon,
   leading,
   trailing,
+  footer,
   color,
+  hasUnreadDot,
   hasChevron,
   isSelected,
   isDisabled,
@@ -41,14 +49,18 @@ export function ListRow({
   const colors = useColors();
   const styles = useStyles();
   const content = (
-    <Row gap="md" style={styles.row}>
+    <Column gap="md" style={styles.row}>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
+<Row gap="md">
       {RowIcon && <RowIcon size={sizes.icon} color={colors[color ?? 'textSecondary']} />}
       {leading}
       <Column isFlexible>
-        <AppText weight={subtitle ? 'semibold' : 'medium'} color={color}>
+<Row>
+        <AppText weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={maxTitleLines} style={styles.title}>
           {title}
         </AppText>
+{hasUnreadDot && <View style={styles.unreadDot} />}
+</Row>
         {subtitle !== undefined && (
           <AppText variant="secondary" color="textSecondary">
             {subtitle}
@@ -58,6 +70,8 @@ export function ListRow({
       {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && <ChevronRightIcon size={sizes.iconSmall} color={colors.textSecondary} />}
     </Row>
+{footer}
+</Column>
   );
   if (!onPress) {
     return content;
@@ -75,11 +89,13 @@ export function ListRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { minHeight: sizes.button, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { minHeight: sizes.button, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   selection: {
     borderWidth: sizes.focusBorder,
     borderColor: colors.accent,
     borderRadius: radii.listGroup,
   },
+  title: { flexShrink: 1 },
+  unreadDot: { width: spacing.sm, aspectRatio: 1, borderRadius: radii.full, backgroundColor: colors.accent },
   trailing: { alignItems: 'flex-end', gap: spacing.xxs },
 }));

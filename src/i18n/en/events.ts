@@ -50,7 +50,6 @@ export const events = {
     colleagueRate: 'Colleagues: {{affected}} of {{total}}.',
   },
   staff: {
-    eventCount_zero: 'No events',
     eventCount_one: '1 event',
     eventCount_other: '{{count, number}} events',
     explanation:

@@ -1,9 +1,11 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { EventDetail } from './EventDetail';
 
 export type EventDetailParams = { eventId: string };
 
-export function EventDetailScreen(): ReactElement {
-  return <Screen title="EventDetail" />;
+export function EventDetailScreen({ route }: StaticScreenProps<EventDetailParams>): ReactElement {
+  const { eventId } = route.params;
+  return <EventDetail key={eventId} eventId={eventId} />;
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { StaffEvents } from './StaffEvents';
 
-export type StaffEventsParams = { staffId: string };
+export type StaffEventsParams = ComponentProps<typeof StaffEvents>;
 
-export function StaffEventsScreen(): ReactElement {
-  return <Screen title="StaffEvents" />;
+export function StaffEventsScreen({ route }: StaticScreenProps<StaffEventsParams>): ReactElement {
+  return <StaffEvents {...route.params} />;
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { ReceiptDetail } from './ReceiptDetail';
 
-export type ReceiptDetailParams = { receiptId: string };
+export type ReceiptDetailParams = ComponentProps<typeof ReceiptDetail>;
 
-export function ReceiptDetailScreen(): ReactElement {
-  return <Screen title="ReceiptDetail" />;
+export function ReceiptDetailScreen({ route }: StaticScreenProps<ReceiptDetailParams>): ReactElement {
+  return <ReceiptDetail {...route.params} />;
 }

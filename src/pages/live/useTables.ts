@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import type { ReceiptDetailParams } from './ReceiptDetailScreen';
+import { useLiveBranchId } from './useLiveBranchId';
+import { api, type TablePage, type TableState, useGetTableTotalsQuery } from '../../api/generated';
+import type { QueryView } from '../../api/queryView';
+import { useCachedQuery } from '../../api/useCachedQuery';
+import { useIsTablet } from '../../hooks/useIsTablet';
+
+export function isTableOccupied(table: TableState): boolean {
+  return table.receiptIds.length > 0;
+}
+
+export function buildReceiptParams(table: TableState): ReceiptDetailParams {
+  return { title: table.name, subtitle: table.branchName, receiptIds: table.receiptIds };
+}
+
+/** Realtime events patch single tables, so the totals come from a query that they invalidate. */
+export function useTablesQuery(): QueryView<TablePage> {
+  const args = { branchId: useLiveBranchId() };
+  const query = useCachedQuery(api.endpoints.listTables, args);
+  const totalsQuery = useGetTableTotalsQuery(args);
+  return {
+    ...query,
+    data: query.data && { ...query.data, totals: totalsQuery.currentData ?? query.data.totals },
+    refetch: () => Promise.all([query.refetch(), totalsQuery.refetch()]),
+  };
+}
+
+/** `selectTable` keeps its identity, so that unchanged tiles skip rendering. */
+export function useTableSelection(): {
+  selectedTableId: string | undefined;
+  selectTable: (table: TableState) => void;
+} {
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const [selectedTableId, setSelectedTableId] = useState<string>();
+  const selectTable = useCallback(
+    (table: TableState) =>
+      isTablet
+        ? setSelectedTableId(table.id)
+        : navigation.navigate('ReceiptDetail', buildReceiptParams(table)),
+    [isTablet, navigation],
+  );
+  return { selectedTableId, selectTable };
+}

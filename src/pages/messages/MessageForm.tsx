@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LevelPicker } from './LevelPicker';
+import { BranchField, StaffField } from './RecipientFields';
+import { MAX_TEXT_LENGTH, type MessageFormState } from './useMessageForm';
+import type { MessageTargetType } from '../../api/generated';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { TextField } from '../../components/forms/TextField';
+import { Column } from '../../components/layout/Stack';
+import { Notice } from '../../components/Notice';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { SendIcon } from '../../theme/icons';
+import { sizes } from '../../theme/metrics';
+
+const TARGET_TYPES: MessageTargetType[] = ['all', 'branch', 'user'];
+
+export function MessageForm({ form }: { form: MessageFormState }): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { draft, updateDraft } = form;
+  const counter = { length: form.textLength, max: MAX_TEXT_LENGTH };
+  const recipientProps = {
+    value: draft.targetId,
+    error: form.targetError,
+    onChange: (targetId: string | null) => updateDraft({ targetId }),
+  };
+
+  function selectTargetType(targetType: MessageTargetType): void {
+    if (targetType !== draft.targetType) {
+      updateDraft({ targetType, targetId: null });
+    }
+  }
+
+  return (
+    <Card>
+      <LevelPicker value={draft.level} onChange={(level) => updateDraft({ level })} />
+      <SegmentedControl
+        label={t('messages.target')}
+        options={TARGET_TYPES.map((value) => ({ value, label: t(`messages.targets.${value}`) }))}
+        value={draft.targetType}
+        onChange={selectTargetType}
+      />
+      {draft.targetType === 'branch' && <BranchField {...recipientProps} />}
+      {draft.targetType === 'user' && <StaffField {...recipientProps} />}
+      <Column gap="xs">
+        <TextField
+          multiline
+          isLabelHidden
+          label={t('messages.text')}
+          placeholder={t('messages.textPlaceholder')}
+          value={draft.text}
+          error={form.textError}
+          onChangeText={(text) => updateDraft({ text })}
+          style={styles.text}
+        />
+        <AppText
+          aria-label={t('messages.counterLabel', counter)}
+          variant="caption"
+          color={form.isTextTooLong ? 'error' : 'textSecondary'}
+          align="right"
+          isTabular
+        >
+          {t('messages.counter', counter)}
+        </AppText>
+      </Column>
+      {form.sendError !== undefined && <Notice message={form.sendError} detail={t('messages.sendFailed')} />}
+      <Button
+        icon={SendIcon}
+        label={t('messages.send')}
+        isDisabled={isOffline || form.isTextTooLong}
+        isLoading={form.isSending}
+        onPress={form.submitMessage}
+      />
+      {isOffline && (
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('messages.sendOffline')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+// A longer text scrolls inside the field, which keeps Send in view.
+const styles = StyleSheet.create({ text: { maxHeight: sizes.input * 3 } });
