@@ -7,9 +7,7 @@ import { registerApp } from '../src/registerApp';
 import { createBrowserServices } from './standIns/browserServices';
 
 if (Platform.OS === 'web') {
-  registerApp(
-    createBrowserServices(getDevelopmentApiUrl(location.host)),
-  );
+  registerApp(createBrowserServices(getDevelopmentApiUrl(location.host)));
 } else {
   const device = require('../src/infrastructure/deviceServices') as typeof DeviceServices;
   registerApp(

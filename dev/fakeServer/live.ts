@@ -10,6 +10,7 @@ import type {
   TakeawayOrder,
   TillItem,
 } from '../../src/api/generated';
+import type { RealtimeEvent } from '../../src/services/realtime';
 
 export const KITCHEN_FIELDS = { branchId: harbourKitchen.id, branchName: harbourKitchen.name };
 export const CAFE_FIELDS = { branchId: stationCafe.id, branchName: stationCafe.name };
@@ -182,4 +183,8 @@ export function createLiveRoutes(): RouteTable {
     'GET /tills': (request) => buildBranchPage(tills, request),
     'GET /receipts/:id': () => openReceipt,
   };
+}
+
+export function buildTableEvent(table: TableState, isRemoved = false): RealtimeEvent {
+  return { name: 'table:update', payload: { ...table, isRemoved, branchTotals: kitchenTotals } };
 }

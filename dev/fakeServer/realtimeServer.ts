@@ -4,7 +4,7 @@ import { Server } from 'socket.io';
 
 import { auditEvents, buildEvent, createEventsRoutes } from './events';
 import type { FakeServer } from './FakeServer';
-import { buildOpenTable, kitchenTotals, openTill, preparingOrder } from './live';
+import { buildOpenTable, buildTableEvent, openTill, preparingOrder } from './live';
 import { buildDeliveredMessage, createMessagesRoutes } from './messages';
 import { replaceRoutes } from './replaceRoutes';
 import type { StaffMessagePage } from '../../src/api/generated';
@@ -14,10 +14,13 @@ const EMIT_INTERVAL_MS = 10_000;
 
 function buildLiveEvents(tickIndex: number): RealtimeEvent[] {
   const isEvenTick = tickIndex % 2 === 0;
-  const table = { ...buildOpenTable('T1', '86.50', 42), isRemoved: false, branchTotals: kitchenTotals };
+  const table = buildOpenTable('T1', '86.50', 42);
   return [
-    { name: 'table:update', payload: { ...table, state: isEvenTick ? 'bill_requested' : 'open' } },
-    { name: 'takeaway:update', payload: { ...preparingOrder, status: isEvenTick ? 'ready' : 'preparing' } },
+    buildTableEvent({ ...table, state: isEvenTick ? 'bill_requested' : 'open' }),
+    {
+      name: 'takeaway:update',
+      payload: { ...preparingOrder, status: isEvenTick ? 'ready' : 'preparing' },
+    },
     { name: 'till:update', payload: { ...openTill, lastSeenAt: new Date().toISOString() } },
   ];
 }

@@ -36,7 +36,10 @@ export class FakeNotificationDisplay implements NotificationDisplay {
   private readonly taps = createEmitter<NotificationTarget>();
 
   constructor(
-    private readonly options: { deniesPermission?: boolean; launchTarget?: NotificationTarget } = {},
+    private readonly options: {
+      deniesPermission?: boolean;
+      launchTarget?: NotificationTarget;
+    } = {},
   ) {}
 
   async requestPermission(): Promise<void> {

@@ -15,8 +15,9 @@ export const deviceNotifications: NotificationDisplay = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === Notifications.PermissionStatus.UNDETERMINED) {
+    // Before the first prompt, Android 13 reports the status "denied", not "undetermined".
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) {
       await Notifications.requestPermissionsAsync();
     }
   },

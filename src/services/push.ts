@@ -24,7 +24,7 @@ export interface LocalNotification {
 }
 
 export interface NotificationDisplay {
-  /** Prompts only if the user has never answered. */
+  /** Prompts if the permission is missing and the system still allows a prompt. */
   requestPermission: () => Promise<void>;
   /** Does nothing when the permission is denied. */
   showNotification: (notification: LocalNotification) => Promise<void>;

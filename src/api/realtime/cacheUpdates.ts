@@ -47,16 +47,16 @@ function replaceListItem<Name extends keyof LiveItems>(
       .selectCachedArgsForQuery(getState(), endpointName)
       .filter(({ branchId }) => !branchId || branchId === item.branchId);
     for (const args of matchingArgs) {
-      const { data, isLoading } = api.endpoints[endpointName].select(args)(getState());
-      const index = data?.items.findIndex(({ id }) => id === item.id) ?? -1;
-      isStale ||= isLoading || index === -1;
-      if (index !== -1) {
-        dispatch(
-          api.util.updateQueryData(endpointName, args, (page) => {
+      const isPending = dispatch(api.util.getRunningQueryThunk(endpointName, args)) !== undefined;
+      const { patches } = dispatch(
+        api.util.updateQueryData(endpointName, args, (page) => {
+          const index = page.items.findIndex(({ id }) => id === item.id);
+          if (index !== -1) {
             page.items[index] = item;
-          }),
-        );
-      }
+          }
+        }),
+      );
+      isStale ||= isPending || patches.length === 0;
     }
     return isStale ? [endpointName] : [];
   };

@@ -72,9 +72,12 @@ export function GroupedList<Item extends { id: string }>({
         <View
           style={[
             styles.cell,
-{ borderLeftWidth: outlineWidth, borderRightWidth: outlineWidth },
-index === 0 && [styles.firstCell, { borderTopWidth: outlineWidth }],
-index === section.data.length - 1 && [styles.lastCell, { borderBottomWidth: outlineWidth }],
+            { borderLeftWidth: outlineWidth, borderRightWidth: outlineWidth },
+            index === 0 && [styles.firstCell, { borderTopWidth: outlineWidth }],
+            index === section.data.length - 1 && [
+              styles.lastCell,
+              { borderBottomWidth: outlineWidth },
+            ],
           ]}
         >
           {index > 0 && <Divider isInset />}

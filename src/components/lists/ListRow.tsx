@@ -51,27 +51,32 @@ export function ListRow({
   const content = (
     <Column gap="md" style={styles.row}>
       {isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
-<Row gap="md">
-      {RowIcon && <RowIcon size={sizes.icon} color={colors[color ?? 'textSecondary']} />}
-      {leading}
-      <Column isFlexible>
-<Row>
-        <AppText weight={subtitle ? 'semibold' : 'medium'} color={color} numberOfLines={maxTitleLines} style={styles.title}>
-          {title}
-        </AppText>
-{hasUnreadDot && <View style={styles.unreadDot} />}
-</Row>
-        {subtitle !== undefined && (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        )}
-      </Column>
-      {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
-      {hasChevron && <ChevronRightIcon size={sizes.iconSmall} color={colors.textSecondary} />}
-    </Row>
-{footer}
-</Column>
+      <Row gap="md">
+        {RowIcon && <RowIcon size={sizes.icon} color={colors[color ?? 'textSecondary']} />}
+        {leading}
+        <Column isFlexible>
+          <Row>
+            <AppText
+              weight={subtitle ? 'semibold' : 'medium'}
+              color={color}
+              numberOfLines={maxTitleLines}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            {hasUnreadDot && <View style={styles.unreadDot} />}
+          </Row>
+          {subtitle !== undefined && (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+        {hasChevron && <ChevronRightIcon size={sizes.iconSmall} color={colors.textSecondary} />}
+      </Row>
+      {footer}
+    </Column>
   );
   if (!onPress) {
     return content;
@@ -89,13 +94,23 @@ export function ListRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { minHeight: sizes.button, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    minHeight: sizes.button,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   selection: {
     borderWidth: sizes.focusBorder,
     borderColor: colors.accent,
     borderRadius: radii.listGroup,
   },
   title: { flexShrink: 1 },
-  unreadDot: { width: spacing.sm, aspectRatio: 1, borderRadius: radii.full, backgroundColor: colors.accent },
+  unreadDot: {
+    width: spacing.sm,
+    aspectRatio: 1,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent,
+  },
   trailing: { alignItems: 'flex-end', gap: spacing.xxs },
 }));

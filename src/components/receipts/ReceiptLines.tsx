@@ -24,7 +24,11 @@ function ReceiptLine({ line }: { line: ReceiptLineItem }): ReactElement {
       <Column isFlexible>
         <AppText color={color}>{line.name}</AppText>
         {line.status !== 'sold' && (
-          <AppText variant="caption" weight="semibold" color={line.status === 'deleted' ? 'error' : 'info'}>
+          <AppText
+            variant="caption"
+            weight="semibold"
+            color={line.status === 'deleted' ? 'error' : 'info'}
+          >
             {t(`live.receipt.lineStatuses.${line.status}`)}
           </AppText>
         )}
@@ -50,7 +54,11 @@ export function ReceiptLines({ receipt }: { receipt: ReceiptDetail }): ReactElem
         {discount !== 0 && (
           <DetailRow label={t('live.receipt.discount')} value={formatAmount(-discount)} />
         )}
-        <DetailRow isTotal label={t('live.receipt.total')} value={formatAmount(receipt.totalAmount)} />
+        <DetailRow
+          isTotal
+          label={t('live.receipt.total')}
+          value={formatAmount(receipt.totalAmount)}
+        />
       </Column>
     </ListGroup>
   );

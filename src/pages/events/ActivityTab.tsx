@@ -37,7 +37,9 @@ function FilteredActivity({ isTabSelected }: ActivityProps): ReactElement {
         <EventList
           filters={{ branchId, type }}
           selectedEventId={selectedEventId}
-          onSelect={(eventId) => (isTablet ? setSelectedEventId(eventId) : navigation.navigate('EventDetail', { eventId }))}
+          onSelect={(eventId) =>
+            isTablet ? setSelectedEventId(eventId) : navigation.navigate('EventDetail', { eventId })
+          }
         />
       )}
     </>
@@ -45,7 +47,11 @@ function FilteredActivity({ isTabSelected }: ActivityProps): ReactElement {
   const detail = selectedEventId ? (
     <EventDetail key={selectedEventId} eventId={selectedEventId} />
   ) : (
-    <EmptyState icon={EventsIcon} title={t('events.placeholderTitle')} message={t('events.placeholderMessage')} />
+    <EmptyState
+      icon={EventsIcon}
+      title={t('events.placeholderTitle')}
+      message={t('events.placeholderMessage')}
+    />
   );
   return <TwoPane list={list} detail={detail} />;
 }

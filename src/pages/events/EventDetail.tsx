@@ -25,11 +25,23 @@ function EventSummary({ event }: { event: AuditEventDetail }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <AmountHeader {...EVENT_APPEARANCES[event.type]} amount={event.amount} caption={t('live.receipt.number', { number: event.receiptNo })} />
-      {event.productName !== null && <DetailRow label={t('events.detail.item')} value={event.productName} />}
+      <AmountHeader
+        {...EVENT_APPEARANCES[event.type]}
+        amount={event.amount}
+        caption={t('live.receipt.number', { number: event.receiptNo })}
+      />
+      {event.productName !== null && (
+        <DetailRow label={t('events.detail.item')} value={event.productName} />
+      )}
       <DetailRow label={t(`events.detail.actor.${event.type}`)} value={event.actor} />
-      <DetailRow label={t('events.detail.where')} value={`${event.branchName} · ${event.tillName}`} />
-      <DetailRow label={t('events.detail.reason')} value={event.reason ?? t('events.detail.noReason')} />
+      <DetailRow
+        label={t('events.detail.where')}
+        value={`${event.branchName} · ${event.tillName}`}
+      />
+      <DetailRow
+        label={t('events.detail.reason')}
+        value={event.reason ?? t('events.detail.noReason')}
+      />
     </Card>
   );
 }
@@ -45,7 +57,11 @@ export function EventDetail({ eventId }: { eventId: string }): ReactElement {
       title={query.data ? t(`events.types.${query.data.type}`) : t('events.detail.title')}
       subtitle={query.data && formatDayAndTime(query.data.at)}
     >
-      <QueryBoundary query={query} skeleton={<ReceiptSkeleton />} errorMessage={t('events.detail.loadFailed')}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ReceiptSkeleton />}
+        errorMessage={t('events.detail.loadFailed')}
+      >
         {(event) => (
           <>
             <ScrollPage onRefresh={query.refetch}>

@@ -20,16 +20,29 @@ export function EventList({ filters, selectedEventId, onSelect }: EventListProps
   const { t } = useTranslation();
   const { query, sections, isNewEvent } = useEventList(filters);
   return (
-    <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={8} />} errorMessage={t('events.loadFailed')}>
+    <QueryBoundary
+      query={query}
+      skeleton={<ListSkeleton rowCount={8} />}
+      errorMessage={t('events.loadFailed')}
+    >
       {() => (
         <GroupedList
           query={query}
           sections={sections}
           renderRow={(event) => (
-            <EventRow event={event} isNew={isNewEvent(event)} isSelected={event.id === selectedEventId} onPress={() => onSelect(event.id)} />
+            <EventRow
+              event={event}
+              isNew={isNewEvent(event)}
+              isSelected={event.id === selectedEventId}
+              onPress={() => onSelect(event.id)}
+            />
           )}
           emptyState={
-            <EmptyState icon={BellIcon} title={t('events.emptyTitle')} message={t(filters.type ? 'events.emptyFilteredMessage' : 'events.emptyMessage')} />
+            <EmptyState
+              icon={BellIcon}
+              title={t('events.emptyTitle')}
+              message={t(filters.type ? 'events.emptyFilteredMessage' : 'events.emptyMessage')}
+            />
           }
         />
       )}

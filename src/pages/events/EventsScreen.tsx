@@ -15,7 +15,11 @@ export function EventsScreen(): ReactElement {
     <Screen title={t('navigation.Events')} subtitle={t('dates.last7Days')}>
       <SubTabs
         tabs={[
-          { name: 'Activity', title: t('events.activity'), content: <ActivityTab isTabSelected={isTabSelected} /> },
+          {
+            name: 'Activity',
+            title: t('events.activity'),
+            content: <ActivityTab isTabSelected={isTabSelected} />,
+          },
           { name: 'ByStaff', title: t('events.byStaff'), content: <StaffTab /> },
         ]}
       />

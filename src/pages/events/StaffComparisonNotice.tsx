@@ -30,7 +30,15 @@ export function StaffComparisonNotice({ event }: { event: AuditEventDetail }): R
         receipts: t('live.receipt.count', { count: rate.receiptCount }),
       })}
       detail={rate.colleagueReceiptCount > 0 ? colleagueRate : undefined}
-      onPress={() => navigation.navigate('StaffEvents', { staffId, name, branchId, branchName, initialType: type })}
+      onPress={() =>
+        navigation.navigate('StaffEvents', {
+          staffId,
+          name,
+          branchId,
+          branchName,
+          initialType: type,
+        })
+      }
     />
   );
 }

@@ -8,12 +8,21 @@ import type { AuditEventType, StaffActivity } from '../../api/generated';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { DetailFrame } from '../../components/layout/DetailFrame';
 
-interface StaffEventsProps extends Pick<StaffActivity, 'staffId' | 'name' | 'branchId' | 'branchName'> {
+type StaffEventsProps = Pick<
+  StaffActivity,
+  'staffId' | 'name' | 'branchId' | 'branchName'
+> & {
   initialType?: AuditEventType;
 }
 
 /** One person's events in one branch. */
-export function StaffEvents({ staffId, name, branchId, branchName, initialType }: StaffEventsProps): ReactElement {
+export function StaffEvents({
+  staffId,
+  name,
+  branchId,
+  branchName,
+  initialType,
+}: StaffEventsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [type, setType] = useState(initialType ?? null);
@@ -22,7 +31,10 @@ export function StaffEvents({ staffId, name, branchId, branchName, initialType }
       <FilterBar>
         <TypeFilter value={type} onChange={setType} />
       </FilterBar>
-      <EventList filters={{ staffId, branchId, type }} onSelect={(eventId) => navigation.navigate('EventDetail', { eventId })} />
+      <EventList
+        filters={{ staffId, branchId, type }}
+        onSelect={(eventId) => navigation.navigate('EventDetail', { eventId })}
+      />
     </DetailFrame>
   );
 }

@@ -30,7 +30,10 @@ export function StaffTab(): ReactElement {
   const [branchId, setBranchId] = useState<string | null>(null);
   const [selectedRowId, setSelectedRowId] = useState<string>();
   const query = useCachedQuery(api.endpoints.listStaffActivity, { branchId });
-  const rows = (query.data?.items ?? []).map((item) => ({ ...item, id: `${item.branchId}:${item.staffId}` }));
+  const rows = (query.data?.items ?? []).map((item) => ({
+    ...item,
+    id: `${item.branchId}:${item.staffId}`,
+  }));
   const selectedRow = rows.find((row) => row.id === selectedRowId);
 
   function selectRow(row: StaffRow): void {
@@ -46,7 +49,11 @@ export function StaffTab(): ReactElement {
       <FilterBar>
         <BranchFilter permission="event.view" value={branchId} onChange={setBranchId} />
       </FilterBar>
-      <QueryBoundary query={query} skeleton={<ListSkeleton />} errorMessage={t('events.staff.loadFailed')}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton />}
+        errorMessage={t('events.staff.loadFailed')}
+      >
         {({ minReceiptCount }) => (
           <GroupedList
             query={query}
@@ -69,7 +76,13 @@ export function StaffTab(): ReactElement {
                 onPress={() => selectRow(row)}
               />
             )}
-            emptyState={<EmptyState icon={StaffIcon} title={t('events.staff.emptyTitle')} message={t('events.staff.emptyMessage')} />}
+            emptyState={
+              <EmptyState
+                icon={StaffIcon}
+                title={t('events.staff.emptyTitle')}
+                message={t('events.staff.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryBoundary>
@@ -78,7 +91,11 @@ export function StaffTab(): ReactElement {
   const detail = selectedRow ? (
     <StaffEvents key={selectedRow.id} {...selectedRow} />
   ) : (
-    <EmptyState icon={PersonIcon} title={t('events.staff.placeholderTitle')} message={t('events.staff.placeholderMessage')} />
+    <EmptyState
+      icon={PersonIcon}
+      title={t('events.staff.placeholderTitle')}
+      message={t('events.staff.placeholderMessage')}
+    />
   );
   return <TwoPane list={list} detail={detail} />;
 }

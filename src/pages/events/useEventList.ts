@@ -3,7 +3,11 @@ import groupBy from 'lodash/groupBy';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { type EventFilters, eventsApi } from '../../api/eventsApi';
-import { type AuditEventItem, type AuditEventPage, useMarkEventsReadMutation } from '../../api/generated';
+import {
+  type AuditEventItem,
+  type AuditEventPage,
+  useMarkEventsReadMutation,
+} from '../../api/generated';
 import { type PagedQueryView, usePagedQuery } from '../../api/usePagedQuery';
 import type { ListSection } from '../../components/lists/GroupedList';
 import { getEventWindowStart } from '../../domain/eventWindow';

@@ -34,6 +34,11 @@ export function RealtimeStatus(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: spacing.sm, aspectRatio: 1, marginHorizontal: spacing.xxs, borderRadius: radii.full },
+  dot: {
+    width: spacing.sm,
+    aspectRatio: 1,
+    marginHorizontal: spacing.xxs,
+    borderRadius: radii.full,
+  },
   label: { flexShrink: 1 },
 });

@@ -28,7 +28,12 @@ function Receipt({ receiptId }: { receiptId: string }): ReactElement {
   const { formatRecentTime } = useFormatters();
   const query = useCachedQuery(api.endpoints.getReceipt, { id: receiptId });
   return (
-    <QueryBoundary isInline query={query} skeleton={<ReceiptSkeleton />} errorMessage={t('live.receipt.loadFailed')}>
+    <QueryBoundary
+      isInline
+      query={query}
+      skeleton={<ReceiptSkeleton />}
+      errorMessage={t('live.receipt.loadFailed')}
+    >
       {(receipt) => (
         <>
           <Card>
@@ -38,10 +43,23 @@ function Receipt({ receiptId }: { receiptId: string }): ReactElement {
               amount={receipt.totalAmount}
               caption={t('live.receipt.number', { number: receipt.number })}
             />
-            <DetailRow label={t('live.status')} value={t(`live.receipt.statuses.${receipt.status}`)} />
-            <DetailRow label={t('live.receipt.opened')} value={formatRecentTime(receipt.openedAt)} />
-            {receipt.staffName !== null && <DetailRow label={t('live.receipt.servedBy')} value={receipt.staffName} />}
-            {receipt.guestCount !== null && <DetailRow label={t('live.receipt.guests')} value={formatNumber(receipt.guestCount)} />}
+            <DetailRow
+              label={t('live.status')}
+              value={t(`live.receipt.statuses.${receipt.status}`)}
+            />
+            <DetailRow
+              label={t('live.receipt.opened')}
+              value={formatRecentTime(receipt.openedAt)}
+            />
+            {receipt.staffName !== null && (
+              <DetailRow label={t('live.receipt.servedBy')} value={receipt.staffName} />
+            )}
+            {receipt.guestCount !== null && (
+              <DetailRow
+                label={t('live.receipt.guests')}
+                value={formatNumber(receipt.guestCount)}
+              />
+            )}
           </Card>
           <ReceiptLines receipt={receipt} />
         </>
@@ -50,7 +68,7 @@ function Receipt({ receiptId }: { receiptId: string }): ReactElement {
   );
 }
 
-interface ReceiptDetailProps {
+type ReceiptDetailProps = {
   title: string;
   subtitle: string;
   /** A table with a split bill has several receipts. */

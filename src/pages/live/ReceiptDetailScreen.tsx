@@ -5,6 +5,8 @@ import { ReceiptDetail } from './ReceiptDetail';
 
 export type ReceiptDetailParams = ComponentProps<typeof ReceiptDetail>;
 
-export function ReceiptDetailScreen({ route }: StaticScreenProps<ReceiptDetailParams>): ReactElement {
+export function ReceiptDetailScreen({
+  route,
+}: StaticScreenProps<ReceiptDetailParams>): ReactElement {
   return <ReceiptDetail {...route.params} />;
 }

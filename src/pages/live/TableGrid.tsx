@@ -9,7 +9,10 @@ import { TableTile } from './TableTile';
 import { useLiveBranchId } from './useLiveBranchId';
 import type { TableState } from '../../api/generated';
 import { Column } from '../../components/layout/Stack';
-import { type RefreshHandler, usePageScrollProps } from '../../components/layout/usePageScrollProps';
+import {
+  type RefreshHandler,
+  usePageScrollProps,
+} from '../../components/layout/usePageScrollProps';
 import { SectionTitle } from '../../components/lists/SectionTitle';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
@@ -36,19 +39,30 @@ function calculateColumnCount(listWidth: number, fontScale: number): number {
   return Math.max(Math.floor(availableWidth / columnWidth), MIN_COLUMN_COUNT);
 }
 
-export function TableGrid({ tables, header, selectedTableId, onSelect, onRefresh }: TableGridProps): ReactElement {
+export function TableGrid({
+  tables,
+  header,
+  selectedTableId,
+  onSelect,
+  onRefresh,
+}: TableGridProps): ReactElement {
   const { t } = useTranslation();
   const scrollProps = usePageScrollProps(onRefresh);
   const hasBranchFilter = useLiveBranchId() !== null;
   const { fontScale } = useWindowDimensions();
   const { width, onLayout } = useMeasuredWidth();
   const columnCount = width > 0 ? calculateColumnCount(width, fontScale) : DEFAULT_COLUMN_COUNT;
-  const sections = groupByBranch(tables).map((section) => ({ ...section, data: chunk(section.data, columnCount) }));
+  const sections = groupByBranch(tables).map((section) => ({
+    ...section,
+    data: chunk(section.data, columnCount),
+  }));
 
   function renderCell(table: TableState | undefined, columnIndex: number): ReactElement {
     return (
       <Column key={table?.id ?? columnIndex} isFlexible>
-        {table && <TableTile table={table} isSelected={table.id === selectedTableId} onSelect={onSelect} />}
+        {table && (
+          <TableTile table={table} isSelected={table.id === selectedTableId} onSelect={onSelect} />
+        )}
       </Column>
     );
   }
@@ -62,9 +76,15 @@ export function TableGrid({ tables, header, selectedTableId, onSelect, onRefresh
         ListHeaderComponent={tables.length > 0 ? header : null}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
-          <EmptyState icon={TableIcon} title={t('live.tables.emptyTitle')} message={t('live.tables.emptyMessage')} />
+          <EmptyState
+            icon={TableIcon}
+            title={t('live.tables.emptyTitle')}
+            message={t('live.tables.emptyMessage')}
+          />
         }
-        renderSectionHeader={({ section }) => (hasBranchFilter ? null : <SectionTitle title={section.title} />)}
+        renderSectionHeader={({ section }) =>
+          hasBranchFilter ? null : <SectionTitle title={section.title} />
+        }
         renderItem={({ item: rowTables }) => (
           <View style={styles.row}>
             {range(columnCount).map((index) => renderCell(rowTables[index], index))}

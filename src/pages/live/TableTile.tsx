@@ -44,7 +44,11 @@ function useTileFigures(table: TableState): { figure?: string; caption?: string 
   return {};
 }
 
-export const TableTile = memo(function TableTile({ table, isSelected, onSelect }: TableTileProps): ReactElement {
+export const TableTile = memo(function TableTile({
+  table,
+  isSelected,
+  onSelect,
+}: TableTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { figure, caption } = useTileFigures(table);
@@ -58,7 +62,11 @@ export const TableTile = memo(function TableTile({ table, isSelected, onSelect }
       style={[styles.tile, styles[table.state], isSelected && styles.selected]}
     >
       <View>
-        <AppText variant="heading" color={table.state === 'free' ? 'textSecondary' : 'textPrimary'} numberOfLines={2}>
+        <AppText
+          variant="heading"
+          color={table.state === 'free' ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={2}
+        >
           {table.name}
         </AppText>
         <AppText variant="caption" weight="semibold" color={STATE_COLORS[table.state]} fitsOneLine>
@@ -91,7 +99,10 @@ const useStyles = createStylesHook((colors) => ({
   },
   free: { borderStyle: 'dashed', borderColor: colors.outlineStrong },
   open: { borderColor: colors.surface, backgroundColor: colors.surface },
-  bill_requested: { borderColor: colors.error + BORDER_ALPHA, backgroundColor: colors.errorContainer },
+  bill_requested: {
+    borderColor: colors.error + BORDER_ALPHA,
+    backgroundColor: colors.errorContainer,
+  },
   reserved: { borderColor: colors.info + BORDER_ALPHA, backgroundColor: colors.infoContainer },
   selected: { borderColor: colors.accent },
 }));

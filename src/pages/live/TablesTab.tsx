@@ -6,7 +6,12 @@ import { ReceiptDetail } from './ReceiptDetail';
 import { TableGrid } from './TableGrid';
 import { TablesSkeleton } from './TablesSkeleton';
 import { TablesSummary } from './TablesSummary';
-import { buildReceiptParams, isTableOccupied, useTableSelection, useTablesQuery } from './useTables';
+import {
+  buildReceiptParams,
+  isTableOccupied,
+  useTableSelection,
+  useTablesQuery,
+} from './useTables';
 import { Chip } from '../../components/filters/Chip';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
@@ -40,11 +45,19 @@ export function TablesTab(): ReactElement {
         selectedTable ? (
           <ReceiptDetail {...buildReceiptParams(selectedTable)} />
         ) : (
-          <EmptyState icon={ReceiptIcon} title={t('live.tables.placeholderTitle')} message={t('live.tables.placeholderMessage')} />
+          <EmptyState
+            icon={ReceiptIcon}
+            title={t('live.tables.placeholderTitle')}
+            message={t('live.tables.placeholderMessage')}
+          />
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<TablesSkeleton />} errorMessage={t('live.tables.loadFailed')}>
+      <QueryBoundary
+        query={query}
+        skeleton={<TablesSkeleton />}
+        errorMessage={t('live.tables.loadFailed')}
+      >
         {({ totals }) => (
           <TableGrid
             tables={tables[activeFilter]}

@@ -69,20 +69,38 @@ export function TakeawayTab(): ReactElement {
         selectedOrder ? (
           <ReceiptDetail {...buildReceiptParams(selectedOrder)} />
         ) : (
-          <EmptyState icon={ReceiptIcon} title={t('live.takeaway.placeholderTitle')} message={t('live.tables.placeholderMessage')} />
+          <EmptyState
+            icon={ReceiptIcon}
+            title={t('live.takeaway.placeholderTitle')}
+            message={t('live.tables.placeholderMessage')}
+          />
         )
       }
     >
-      <QueryBoundary query={query} skeleton={<ListSkeleton />} errorMessage={t('live.takeaway.loadFailed')}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton />}
+        errorMessage={t('live.takeaway.loadFailed')}
+      >
         {({ items }) => (
           <GroupedList
             query={query}
             header={items.length > 0 ? <TakeawaySummary orders={items} /> : undefined}
             sections={groupByProgress(items)}
             renderRow={(order) => (
-              <TakeawayRow order={order} isSelected={order.id === selectedOrderId} onPress={() => selectOrder(order)} />
+              <TakeawayRow
+                order={order}
+                isSelected={order.id === selectedOrderId}
+                onPress={() => selectOrder(order)}
+              />
             )}
-            emptyState={<EmptyState icon={TakeawayIcon} title={t('live.takeaway.emptyTitle')} message={t('live.takeaway.emptyMessage')} />}
+            emptyState={
+              <EmptyState
+                icon={TakeawayIcon}
+                title={t('live.takeaway.emptyTitle')}
+                message={t('live.takeaway.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryBoundary>

@@ -25,20 +25,47 @@ export function TillFigures({ till }: { till: TillItem }): ReactElement {
   const { formatAmount, formatRecentTime } = useFormatters();
   const state = describeTillState(till);
 
-  function renderField(field: OptionalField, formatValue: (value: string) => string): ReactElement | null {
+  function renderField(
+    field: OptionalField,
+    formatValue: (value: string) => string,
+  ): ReactElement | null {
     const value = till[field];
-    return value === null ? null : <DetailRow key={field} label={t(`live.tills.fields.${field}`)} value={formatValue(value)} />;
+    return value === null ? null : (
+      <DetailRow key={field} label={t(`live.tills.fields.${field}`)} value={formatValue(value)} />
+    );
   }
 
   return (
     <Column gap="md">
-      {till.isSilent && <Notice tone="warning" icon={AlertIcon} message={t('live.tills.silentTitle')} detail={t('live.tills.silentDetail')} />}
-      <AmountHeader icon={TillIcon} tone={state.tone} amount={till.total} caption={t(till.closedAt ? 'live.tills.lastShiftTotal' : 'live.tills.shiftTotal')} />
-      <StatRow stats={PAYMENT_FIELDS.map((field) => ({ label: t(`live.tills.fields.${field}`), value: formatAmount(till[field]) }))} />
+      {till.isSilent && (
+        <Notice
+          tone="warning"
+          icon={AlertIcon}
+          message={t('live.tills.silentTitle')}
+          detail={t('live.tills.silentDetail')}
+        />
+      )}
+      <AmountHeader
+        icon={TillIcon}
+        tone={state.tone}
+        amount={till.total}
+        caption={t(till.closedAt ? 'live.tills.lastShiftTotal' : 'live.tills.shiftTotal')}
+      />
+      <StatRow
+        stats={PAYMENT_FIELDS.map((field) => ({
+          label: t(`live.tills.fields.${field}`),
+          value: formatAmount(till[field]),
+        }))}
+      />
       <Divider />
       <DetailRow label={t('live.status')} value={state.label} />
-      {till.cashier !== null && <DetailRow label={t('live.tills.fields.cashier')} value={till.cashier} />}
-      <DetailRow label={t('live.tills.fields.receiptCount')} value={formatNumber(till.receiptCount)} />
+      {till.cashier !== null && (
+        <DetailRow label={t('live.tills.fields.cashier')} value={till.cashier} />
+      )}
+      <DetailRow
+        label={t('live.tills.fields.receiptCount')}
+        value={formatNumber(till.receiptCount)}
+      />
       {TIME_FIELDS.map((field) => renderField(field, formatRecentTime))}
       {till.expectedCash !== null && <Divider />}
       {DRAWER_FIELDS.map((field) => renderField(field, formatAmount))}

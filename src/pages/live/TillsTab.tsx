@@ -28,7 +28,12 @@ export function TillsTab(): ReactElement {
   const silentCount = query.data?.items.filter((till) => till.isSilent).length ?? 0;
 
   const silentNotice = (
-    <Notice tone="warning" icon={AlertIcon} message={t('live.tills.silentNotice', { count: silentCount })} detail={t('live.tills.silentDetail')} />
+    <Notice
+      tone="warning"
+      icon={AlertIcon}
+      message={t('live.tills.silentNotice', { count: silentCount })}
+      detail={t('live.tills.silentDetail')}
+    />
   );
   const detail = selectedTill ? (
     <DetailFrame title={selectedTill.name} subtitle={selectedTill.branchName}>
@@ -37,26 +42,48 @@ export function TillsTab(): ReactElement {
       </ScrollPage>
     </DetailFrame>
   ) : (
-    <EmptyState icon={TillIcon} title={t('live.tills.placeholderTitle')} message={t('live.tills.placeholderMessage')} />
+    <EmptyState
+      icon={TillIcon}
+      title={t('live.tills.placeholderTitle')}
+      message={t('live.tills.placeholderMessage')}
+    />
   );
 
   return (
     <LivePane detail={detail}>
-      <QueryBoundary query={query} skeleton={<ListSkeleton />} errorMessage={t('live.tills.loadFailed')}>
+      <QueryBoundary
+        query={query}
+        skeleton={<ListSkeleton />}
+        errorMessage={t('live.tills.loadFailed')}
+      >
         {({ items }) => (
           <GroupedList
             query={query}
             header={silentCount > 0 ? silentNotice : undefined}
             sections={groupByBranch(items)}
             renderRow={(till) => (
-              <TillRow till={till} isSelected={isTablet && till.id === selectedTillId} onPress={() => setSelectedTillId(till.id)} />
+              <TillRow
+                till={till}
+                isSelected={isTablet && till.id === selectedTillId}
+                onPress={() => setSelectedTillId(till.id)}
+              />
             )}
-            emptyState={<EmptyState icon={TillIcon} title={t('live.tills.emptyTitle')} message={t('live.tills.emptyMessage')} />}
+            emptyState={
+              <EmptyState
+                icon={TillIcon}
+                title={t('live.tills.emptyTitle')}
+                message={t('live.tills.emptyMessage')}
+              />
+            }
           />
         )}
       </QueryBoundary>
       {selectedTill && !isTablet && (
-        <BottomSheet title={selectedTill.name} subtitle={selectedTill.branchName} onClose={() => setSelectedTillId(undefined)}>
+        <BottomSheet
+          title={selectedTill.name}
+          subtitle={selectedTill.branchName}
+          onClose={() => setSelectedTillId(undefined)}
+        >
           <TillFigures till={selectedTill} />
         </BottomSheet>
       )}

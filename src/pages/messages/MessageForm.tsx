@@ -68,7 +68,9 @@ export function MessageForm({ form }: { form: MessageFormState }): ReactElement 
           {t('messages.counter', counter)}
         </AppText>
       </Column>
-      {form.sendError !== undefined && <Notice message={form.sendError} detail={t('messages.sendFailed')} />}
+      {form.sendError !== undefined && (
+        <Notice message={form.sendError} detail={t('messages.sendFailed')} />
+      )}
       <Button
         icon={SendIcon}
         label={t('messages.send')}

@@ -26,7 +26,10 @@ export function MessageRow({ message, onPress }: MessageRowProps): ReactElement 
       subtitle={`${formatRecipient(message)} · ${formatRecentTime(message.createdAt)}`}
       trailing={
         <>
-          <StatusLabel label={t(`messages.statuses.${message.status}`)} tone={STATUS_TONES[message.status]} />
+          <StatusLabel
+            label={t(`messages.statuses.${message.status}`)}
+            tone={STATUS_TONES[message.status]}
+          />
           {message.status === 'delivered' && (
             <AppText variant="caption" color="textSecondary">
               {formatTillCount(message)}

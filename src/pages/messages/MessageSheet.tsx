@@ -27,14 +27,34 @@ export function MessageSheet({ message, onDelete, onClose }: MessageSheetProps):
   const isOffline = useIsOffline();
   const { status, deliveredAt } = message;
   return (
-    <BottomSheet title={formatRecipient(message)} subtitle={formatDayAndTime(message.createdAt)} onClose={onClose}>
+    <BottomSheet
+      title={formatRecipient(message)}
+      subtitle={formatDayAndTime(message.createdAt)}
+      onClose={onClose}
+    >
       <AppText selectable>{message.text}</AppText>
       <Divider />
       <DetailRow label={t('messages.level')} value={t(`messages.levels.${message.level}`)} />
       <DetailRow label={t('messages.shownOn')} value={formatTillCount(message)} />
-      {deliveredAt !== null && <DetailRow label={t('messages.statuses.delivered')} value={formatDayAndTime(deliveredAt)} />}
-      {status !== 'delivered' && <Notice tone={STATUS_TONES[status]} icon={ClockIcon} message={t(`messages.statusDetails.${status}`)} />}
-      {status === 'pending' && <Button variant="outlined" icon={TrashIcon} label={t('messages.deleteMessage')} isDisabled={isOffline} onPress={onDelete} />}
+      {deliveredAt !== null && (
+        <DetailRow label={t('messages.statuses.delivered')} value={formatDayAndTime(deliveredAt)} />
+      )}
+      {status !== 'delivered' && (
+        <Notice
+          tone={STATUS_TONES[status]}
+          icon={ClockIcon}
+          message={t(`messages.statusDetails.${status}`)}
+        />
+      )}
+      {status === 'pending' && (
+        <Button
+          variant="outlined"
+          icon={TrashIcon}
+          label={t('messages.deleteMessage')}
+          isDisabled={isOffline}
+          onPress={onDelete}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { api, type StaffItem } from '../../api/generated';
 import { useCachedQuery } from '../../api/useCachedQuery';
+import { SearchField } from '../../components/forms/SearchField';
 import { SelectField } from '../../components/forms/SelectField';
-import { TextField } from '../../components/forms/TextField';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { type Option, OptionList, OptionSheet } from '../../components/sheets/OptionSheet';
 import { EmptyState } from '../../components/states/EmptyState';
@@ -14,7 +14,7 @@ import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useBranches } from '../../hooks/useBranches';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { BranchIcon, PersonIcon, SearchIcon, StaffIcon } from '../../theme/icons';
+import { BranchIcon, PersonIcon, StaffIcon } from '../../theme/icons';
 import { spacing } from '../../theme/metrics';
 
 interface RecipientFieldProps {
@@ -30,8 +30,23 @@ export function BranchField({ value, error, onChange }: RecipientFieldProps): Re
   const label = t('messages.recipients.branch');
   return (
     <>
-      <SelectField isLabelHidden icon={BranchIcon} label={label} value={options.find((option) => option.value === value)?.label} error={error} onPress={sheet.open} />
-      {sheet.isOpen && <OptionSheet title={label} options={options} value={value} onChange={onChange} onClose={sheet.close} />}
+      <SelectField
+        isLabelHidden
+        icon={BranchIcon}
+        label={label}
+        value={options.find((option) => option.value === value)?.label}
+        error={error}
+        onPress={sheet.open}
+      />
+      {sheet.isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={sheet.close}
+        />
+      )}
     </>
   );
 }
@@ -68,26 +83,37 @@ export function StaffField({ value, error, onChange }: RecipientFieldProps): Rea
 
   return (
     <>
-      <SelectField isLabelHidden icon={PersonIcon} label={label} value={staff.find(({ id }) => id === value)?.name} error={error} onPress={sheet.open} />
+      <SelectField
+        isLabelHidden
+        icon={PersonIcon}
+        label={label}
+        value={staff.find(({ id }) => id === value)?.name}
+        error={error}
+        onPress={sheet.open}
+      />
       {sheet.isOpen && (
         <BottomSheet title={label} hasList onClose={closeSheet}>
           <View style={styles.search}>
-            <TextField
-              isLabelHidden
-              icon={SearchIcon}
-              label={t('messages.searchStaff')}
-              placeholder={t('messages.searchStaff')}
-              autoCorrect={false}
-              returnKeyType="search"
-              value={searchText}
+            <SearchField isOnPage={false} label={t('messages.searchStaff')} value={searchText}
               onChangeText={setSearchText}
             />
           </View>
           {options.length > 0 ? (
             <OptionList options={options} value={value} onChange={selectStaffMember} />
           ) : (
-            <QueryBoundary isInline query={query} skeleton={<ListSkeleton rowCount={4} hasIcons={false} />} errorMessage={t('messages.recipientsFailed')}>
-              {() => <EmptyState icon={StaffIcon} title={t('messages.noStaffTitle')} message={t('messages.noStaffMessage')} />}
+            <QueryBoundary
+              isInline
+              query={query}
+              skeleton={<ListSkeleton rowCount={4} hasIcons={false} />}
+              errorMessage={t('messages.recipientsFailed')}
+            >
+              {() => (
+                <EmptyState
+                  icon={StaffIcon}
+                  title={t('messages.noStaffTitle')}
+                  message={t('messages.noStaffMessage')}
+                />
+              )}
             </QueryBoundary>
           )}
         </BottomSheet>

@@ -15,7 +15,8 @@ import { MessageIcon } from '../../theme/icons';
 /** `header` scrolls with the list, and stays usable while the list is loading or has failed. */
 export function SentMessages({ header }: { header?: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const { query, selectedMessage, selectedView, setSelection, deleteMessage, isDeleting } = useSentMessages();
+  const { query, selectedMessage, selectedView, setSelection, deleteMessage, isDeleting } =
+    useSentMessages();
   useReportFreshness(query);
   return (
     <>
@@ -24,10 +25,26 @@ export function SentMessages({ header }: { header?: ReactElement }): ReactElemen
         query={query}
         header={header}
         sections={[{ key: 'sent', title: t('messages.sent'), data: query.data?.items ?? [] }]}
-        renderRow={(message) => <MessageRow message={message} onPress={() => setSelection({ messageId: message.id, view: 'detail' })} />}
+        renderRow={(message) => (
+          <MessageRow
+            message={message}
+            onPress={() => setSelection({ messageId: message.id, view: 'detail' })}
+          />
+        )}
         emptyState={
-          <QueryBoundary isInline query={query} skeleton={<ListSkeleton rowCount={3} />} errorMessage={t('messages.loadFailed')}>
-            {() => <EmptyState icon={MessageIcon} title={t('messages.emptyTitle')} message={t('messages.emptyMessage')} />}
+          <QueryBoundary
+            isInline
+            query={query}
+            skeleton={<ListSkeleton rowCount={3} />}
+            errorMessage={t('messages.loadFailed')}
+          >
+            {() => (
+              <EmptyState
+                icon={MessageIcon}
+                title={t('messages.emptyTitle')}
+                message={t('messages.emptyMessage')}
+              />
+            )}
           </QueryBoundary>
         }
       />

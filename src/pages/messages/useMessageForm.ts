@@ -100,7 +100,9 @@ export function useMessageForm(params: MessagesParams): MessageFormState {
     updateDraft,
     textLength,
     isTextTooLong,
-    textError: isTextTooLong ? t('messages.textTooLong', { max: MAX_TEXT_LENGTH }) : submitErrors.emptyTextError,
+    textError: isTextTooLong
+      ? t('messages.textTooLong', { max: MAX_TEXT_LENGTH })
+      : submitErrors.emptyTextError,
     targetError: submitErrors.targetError,
     submitMessage,
   };

@@ -2,7 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errors';
-import { type StaffMessageItem, type StaffMessagePage, useDeleteMessageMutation } from '../../api/generated';
+import {
+  type StaffMessageItem,
+  type StaffMessagePage,
+  useDeleteMessageMutation,
+} from '../../api/generated';
 import { messagesApi } from '../../api/messagesApi';
 import { type PagedQueryView, usePagedQuery } from '../../api/usePagedQuery';
 import { showErrorToast, showSuccessToast } from '../../services/feedback';

@@ -106,7 +106,11 @@ function fetchMissedEvents(
       events.push(...page.items.filter(isMissed));
       latestSequence ??= page.latestSequence;
       params.cursor = page.nextCursor;
-    } while (params.cursor && notifiedTypes.length > 0 && events.length <= MAX_EVENT_NOTIFICATION_COUNT);
+    } while (
+      params.cursor &&
+      notifiedTypes.length > 0 &&
+      events.length <= MAX_EVENT_NOTIFICATION_COUNT
+    );
     return { events, latestSequence };
   };
 }

@@ -10,8 +10,9 @@ export function buildNotifications(
   events: AuditEventItem[],
   { namespace, currency }: { namespace: string; currency: string },
 ): LocalNotification[] {
-  const notifications = events.slice(0, MAX_EVENT_NOTIFICATION_COUNT).map(
-    ({ id, type, amount, actor, receiptNo, branchName }): LocalNotification => ({
+  const notifications = events
+    .slice(0, MAX_EVENT_NOTIFICATION_COUNT)
+    .map(({ id, type, amount, actor, receiptNo, branchName }): LocalNotification => ({
       id,
       title: i18n.t('events.notifications.title', {
         type: i18n.t(`events.types.${type}`),
@@ -19,8 +20,7 @@ export function buildNotifications(
       }),
       body: i18n.t('events.notifications.body', { actor, receiptNo, branchName }),
       target: { namespace, eventId: id },
-    }),
-  );
+    }));
   if (events.length > MAX_EVENT_NOTIFICATION_COUNT) {
     notifications.push({
       id: 'overflow',
