@@ -28,14 +28,21 @@ async function enterBackgroundWithEmptyBell(page: Page) {
   await setVisibility(page, 'hidden');
 }
 
-test('a receipt cancelled while the app is in the background notifies and raises the bell by 1', async ({ page }) => {
+test('a receipt cancelled while the app is in the background notifies and raises the bell by 1', async ({
+  page,
+}) => {
   await enterBackgroundWithEmptyBell(page);
 
   const receiptNo = await cancelReceipt();
 
-  await expect.poll(() => listNotifications(page)).toMatchObject([
-    { title: 'Receipt cancelled · €13.40', body: `Cashier 17 · Receipt #${receiptNo} · Harbour Kitchen` },
-  ]);
+  await expect
+    .poll(() => listNotifications(page))
+    .toMatchObject([
+      {
+        title: 'Receipt cancelled · €13.40',
+        body: `Cashier 17 · Receipt #${receiptNo} · Harbour Kitchen`,
+      },
+    ]);
   await expect(getControl(page, 'button', 'Notifications, 1 unread')).toBeVisible();
 });
 

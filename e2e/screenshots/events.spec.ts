@@ -11,7 +11,9 @@ async function openByStaff(page: Page) {
 }
 
 function openFirstEvent(page: Page) {
-  return getControl(page, 'button', /Receipt #/).first().click();
+  return getControl(page, 'button', /Receipt #/)
+    .first()
+    .click();
 }
 
 test.beforeEach(({ page }) => signIn(page));
@@ -22,7 +24,9 @@ test('events', async ({ page }) => {
   await pressButton(page, /^Type:/);
   await captureScreen(page, 'events-type-filter');
   await getControl(page, 'radio', 'Cancellations').click();
-  await expect(getControl(page, 'button', /^(Discount|Line deleted|Complimentary),/)).toHaveCount(0);
+  await expect(getControl(page, 'button', /^(Discount|Line deleted|Complimentary),/)).toHaveCount(
+    0,
+  );
   await openFirstEvent(page);
   await captureScreen(page, 'events-detail');
 });
@@ -30,15 +34,30 @@ test('events', async ({ page }) => {
 test('events by staff', async ({ page }) => {
   await openByStaff(page);
   await captureScreen(page, 'events-by-staff');
-  await getControl(page, 'button', / receipts/).first().click();
+  await getControl(page, 'button', / receipts/)
+    .first()
+    .click();
   await captureScreen(page, 'events-of-person');
 });
 
-test('events states', ({ page }) => captureListStates(page, { name: 'events', path: '/events', openScreen: () => openTab(page, 'Events') }));
+test('events states', ({ page }) =>
+  captureListStates(page, {
+    name: 'events',
+    path: '/events',
+    openScreen: () => openTab(page, 'Events'),
+  }));
 
-test('events by staff states', ({ page }) => captureListStates(page, { name: 'events-by-staff', path: '/events/by-staff', openScreen: () => openByStaff(page) }));
+test('events by staff states', ({ page }) =>
+  captureListStates(page, {
+    name: 'events-by-staff',
+    path: '/events/by-staff',
+    openScreen: () => openByStaff(page),
+  }));
 
-for (const [state, failure] of [['loading', 'hang'], ['error', 'server']] as const) {
+for (const [state, failure] of [
+  ['loading', 'hang'],
+  ['error', 'server'],
+] as const) {
   test(`event detail ${state}`, async ({ page }) => {
     await openTab(page, 'Events');
     await simulateFailure(page, '/events/', failure);

@@ -28,5 +28,6 @@ for (const { title, path, row } of SUB_TABS) {
     await captureScreen(page, `${name}-detail`);
   });
 
-  test(`${name} states`, ({ page }) => captureListStates(page, { name, path, openScreen: () => openSubTab(page, title) }));
+  test(`${name} states`, ({ page }) =>
+    captureListStates(page, { name, path, openScreen: () => openSubTab(page, title) }));
 }

@@ -19,7 +19,9 @@ test('messages', async ({ page }) => {
   await composeBranchMessage(page, TEXT);
   await captureScreen(page, 'messages');
   await pressButton(page, 'Send');
-  await getControl(page, 'button', /mussels/).first().click();
+  await getControl(page, 'button', /mussels/)
+    .first()
+    .click();
   await captureScreen(page, 'messages-detail');
   await pressButton(page, 'Delete message');
   await captureScreen(page, 'messages-delete');
@@ -41,4 +43,9 @@ test('message form', async ({ page }) => {
   }
 });
 
-test('messages states', ({ page }) => captureListStates(page, { name: 'messages', path: '/messages', openScreen: () => openMessages(page) }));
+test('messages states', ({ page }) =>
+  captureListStates(page, {
+    name: 'messages',
+    path: '/messages',
+    openScreen: () => openMessages(page),
+  }));

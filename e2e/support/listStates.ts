@@ -13,7 +13,10 @@ interface ListScreen {
 }
 
 /** Captures the loading, error, offline and empty states of a list. */
-export async function captureListStates(page: Page, { name, path, openScreen }: ListScreen): Promise<void> {
+export async function captureListStates(
+  page: Page,
+  { name, path, openScreen }: ListScreen,
+): Promise<void> {
   await simulateFailure(page, path, 'hang');
   await openScreen();
   await expect(getControl(page, 'progressbar', 'Loading')).toBeVisible();

@@ -15,7 +15,16 @@ export function sendReceipt(fields: object): Promise<void> {
     serviceType: 'counter',
     openedAt: new Date().toISOString(),
     staff: STAFF,
-    lines: [{ sku: 'E2E-SOUP', name: 'Pumpkin soup', quantity: '2', unitPrice: '6.70', taxRate: '10', totalAmount: '13.40' }],
+    lines: [
+      {
+        sku: 'E2E-SOUP',
+        name: 'Pumpkin soup',
+        quantity: '2',
+        unitPrice: '6.70',
+        taxRate: '10',
+        totalAmount: '13.40',
+      },
+    ],
     totalAmount: '13.40',
     ...fields,
   });
@@ -38,7 +47,11 @@ export async function cancelReceipt(at = new Date()): Promise<string> {
 }
 
 export async function acknowledgeMessage(text: string): Promise<void> {
-  const { items } = await callIntegrationApi<{ items: { id: string; text: string }[] }>(TILL_KEY, 'GET', 'messages');
+  const { items } = await callIntegrationApi<{ items: { id: string; text: string }[] }>(
+    TILL_KEY,
+    'GET',
+    'messages',
+  );
   const message = items.find((item) => item.text === text);
   await callIntegrationApi(TILL_KEY, 'POST', `messages/${message?.id}/acknowledge`);
 }

@@ -21,20 +21,25 @@ const response = {
 } as unknown as Notifications.NotificationResponse;
 
 function setPermission(permission: { granted: boolean; canAskAgain?: boolean }) {
-  library.getPermissionsAsync.mockResolvedValue(permission as Notifications.NotificationPermissionsStatus);
+  library.getPermissionsAsync.mockResolvedValue(
+    permission as Notifications.NotificationPermissionsStatus,
+  );
 }
 
 it.each([
   { granted: false, canAskAgain: true, promptCount: 1 },
   { granted: false, canAskAgain: false, promptCount: 0 },
   { granted: true, canAskAgain: true, promptCount: 0 },
-])('prompts $promptCount times with granted=$granted and canAskAgain=$canAskAgain', async ({ promptCount, ...permission }) => {
-  setPermission(permission);
+])(
+  'prompts $promptCount times with granted=$granted and canAskAgain=$canAskAgain',
+  async ({ promptCount, ...permission }) => {
+    setPermission(permission);
 
-  await deviceNotifications.requestPermission();
+    await deviceNotifications.requestPermission();
 
-  expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(promptCount);
-});
+    expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(promptCount);
+  },
+);
 
 it('schedules a notification immediately on the events channel', async () => {
   setPermission({ granted: true });

@@ -1,14 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { auditEvents, buildEvent, buildEventPage, cancellationEvent, createEventsRoutes } from '../../../dev/fakeServer/events';
+import {
+  auditEvents,
+  buildEvent,
+  buildEventPage,
+  cancellationEvent,
+  createEventsRoutes,
+} from '../../../dev/fakeServer/events';
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { replaceRoutes } from '../../../dev/fakeServer/replaceRoutes';
-import { advanceTime, flushRequests, pressButton, pressControl, renderApp, type RenderOptions } from '../../../dev/testing/renderApp';
+import {
+  advanceTime,
+  flushRequests,
+  pressButton,
+  pressControl,
+  renderApp,
+  type RenderOptions,
+} from '../../../dev/testing/renderApp';
 import { renderConnectedApp } from '../../../dev/testing/renderConnectedApp';
 import type { AuditEventItem } from '../../api/generated';
 
 async function renderEvents(options: RenderOptions = {}) {
-  const app = await renderConnectedApp({ permissions: ['live.view', 'event.view', 'message.send'], ...options });
+  const app = await renderConnectedApp({
+    permissions: ['live.view', 'event.view', 'message.send'],
+    ...options,
+  });
   await pressButton(/^Notifications/);
   return app;
 }
@@ -55,7 +71,9 @@ describe('Activity', () => {
   it('shows the type, actor, receipt number, amount and time of an event', async () => {
     await renderEvents();
 
-    expect(screen.getByRole('button', { name: /HK-20417/ })).toHaveTextContent('Receipt cancelledCashier 4 · #HK-20417€86.5019:32');
+    expect(screen.getByRole('button', { name: /HK-20417/ })).toHaveTextContent(
+      'Receipt cancelledCashier 4 · #HK-20417€86.5019:32',
+    );
   });
 
   it("groups by day in the business's time zone", async () => {
@@ -89,7 +107,10 @@ describe('Activity', () => {
 
   it('loads the next page at the end of the list', async () => {
     const server = new FakeServer();
-    server.setHandler('GET /events', () => ({ ...buildEventPage([buildEvent(5)]), nextCursor: 'next' }));
+    server.setHandler('GET /events', () => ({
+      ...buildEventPage([buildEvent(5)]),
+      nextCursor: 'next',
+    }));
     await renderEvents({ server });
     server.setHandler('GET /events', () => buildEventPage([buildEvent(4)]));
 
@@ -158,7 +179,12 @@ describe('read state', () => {
 });
 
 describe('event detail', () => {
-  it.each(['Cancelled by: Cashier 4', 'Where: Harbour Kitchen · Till 2', 'Reason: Guest left', 'Total: €86.50'])('shows "%s"', async (label) => {
+  it.each([
+    'Cancelled by: Cashier 4',
+    'Where: Harbour Kitchen · Till 2',
+    'Reason: Guest left',
+    'Total: €86.50',
+  ])('shows "%s"', async (label) => {
     await renderEvents();
 
     await pressButton(/HK-20417/);
@@ -168,7 +194,12 @@ describe('event detail', () => {
 
   it('shows a receipt that arrives after its event', async () => {
     const { server } = await renderEvents();
-    server.setHandler('GET /events/:id', () => ({ ...cancellationEvent, read: true, receipt: null, staffComparison: null }));
+    server.setHandler('GET /events/:id', () => ({
+      ...cancellationEvent,
+      read: true,
+      receipt: null,
+      staffComparison: null,
+    }));
     await pressButton(/HK-20417/);
     expect(screen.getByText('The till has not sent this receipt yet.')).toBeOnTheScreen();
 
@@ -184,17 +215,24 @@ describe('event detail', () => {
 
     await pressButton(/^Cashier 4 cancelled 6 of 212 receipts in the last 7 days\./);
 
-    expect(server.listRequests('GET /events').at(-1)?.params).toMatchObject({ staffId: 'staff-4', branchId: 'branch-kitchen', type: 'receipt_cancel' });
+    expect(server.listRequests('GET /events').at(-1)?.params).toMatchObject({
+      staffId: 'staff-4',
+      branchId: 'branch-kitchen',
+      type: 'receipt_cancel',
+    });
   });
 
-  it.each(['phone', 'tablet'] as const)('addresses a message to the actor on a %s', async (device) => {
-    await renderEvents({ device });
-    await pressButton(/HK-20417/);
+  it.each(['phone', 'tablet'] as const)(
+    'addresses a message to the actor on a %s',
+    async (device) => {
+      await renderEvents({ device });
+      await pressButton(/HK-20417/);
 
-    await pressButton('Message Cashier 4');
+      await pressButton('Message Cashier 4');
 
-    expect(screen.getByRole('button', { name: 'Person: Cashier 4' })).toBeOnTheScreen();
-  });
+      expect(screen.getByRole('button', { name: 'Person: Cashier 4' })).toBeOnTheScreen();
+    },
+  );
 
   it('hides the message button without message.send', async () => {
     await renderEvents({ permissions: ['event.view'] });
@@ -223,13 +261,17 @@ describe('By staff', () => {
   it('labels a highlighted rate in words', async () => {
     await renderByStaff();
 
-    expect(screen.getByLabelText('Cancellations: 2.8%, colleagues 0.6%, Above colleagues')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Cancellations: 2.8%, colleagues 0.6%, Above colleagues'),
+    ).toBeOnTheScreen();
   });
 
   it('explains that a small sample is not compared', async () => {
     await renderByStaff();
 
-    expect(screen.getByRole('button', { name: /Cashier 9/ })).toHaveTextContent(/Too few receipts to compare/);
+    expect(screen.getByRole('button', { name: /Cashier 9/ })).toHaveTextContent(
+      /Too few receipts to compare/,
+    );
   });
 
   it("opens a person's events", async () => {

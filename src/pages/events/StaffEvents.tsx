@@ -8,12 +8,9 @@ import type { AuditEventType, StaffActivity } from '../../api/generated';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { DetailFrame } from '../../components/layout/DetailFrame';
 
-type StaffEventsProps = Pick<
-  StaffActivity,
-  'staffId' | 'name' | 'branchId' | 'branchName'
-> & {
+type StaffEventsProps = Pick<StaffActivity, 'staffId' | 'name' | 'branchId' | 'branchName'> & {
   initialType?: AuditEventType;
-}
+};
 
 /** One person's events in one branch. */
 export function StaffEvents({

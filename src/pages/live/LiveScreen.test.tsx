@@ -1,8 +1,23 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
-import { buildOpenTable, buildTable, buildTableEvent, CAFE_FIELDS, kitchenTotals, openReceipt, openTill, preparingOrder } from '../../../dev/fakeServer/live';
-import { advanceTime, flushRequests, pressButton, pressControl, type RenderOptions } from '../../../dev/testing/renderApp';
+import {
+  buildOpenTable,
+  buildTable,
+  buildTableEvent,
+  CAFE_FIELDS,
+  kitchenTotals,
+  openReceipt,
+  openTill,
+  preparingOrder,
+} from '../../../dev/fakeServer/live';
+import {
+  advanceTime,
+  flushRequests,
+  pressButton,
+  pressControl,
+  type RenderOptions,
+} from '../../../dev/testing/renderApp';
 import { renderConnectedApp } from '../../../dev/testing/renderConnectedApp';
 import type { TableState } from '../../api/generated';
 import * as pressables from '../../components/ScalePressable';
@@ -82,7 +97,10 @@ describe('Tables', () => {
   it('keeps an update that arrives while an older response is pending', async () => {
     const server = new FakeServer();
     const stalePage = buildTablePage([buildTable('T3')]);
-    server.setHandler('GET /tables', () => new Promise((resolve) => setTimeout(resolve, 2_000, stalePage)));
+    server.setHandler(
+      'GET /tables',
+      () => new Promise((resolve) => setTimeout(resolve, 2_000, stalePage)),
+    );
     const { emitEvent } = await renderLive('Tables', { server });
     await advanceTime(2_500);
     const table = buildOpenTable('T3', '13.40', 0);
@@ -108,6 +126,8 @@ describe('Tables', () => {
     const { server, emitEvent } = await renderLive();
     await pressButton(/^Branch:/);
     await pressControl('radio', 'Harbour Kitchen');
+    // The unfiltered list stays in the query cache for 60 seconds.
+    await advanceTime(61_000);
     const requestCount = server.listRequests('GET /tables').length;
 
     await emitEvent(buildTableEvent({ ...buildOpenTable('C1', '5.00', 0), ...CAFE_FIELDS }));
@@ -154,7 +174,9 @@ describe('receipt lines', () => {
 
   it('shows every receipt of a split bill', async () => {
     const { emitEvent } = await renderLive();
-    await emitEvent(buildTableEvent({ ...buildOpenTable('T1', '173.00', 42), receiptIds: ['first', 'second'] }));
+    await emitEvent(
+      buildTableEvent({ ...buildOpenTable('T1', '173.00', 42), receiptIds: ['first', 'second'] }),
+    );
 
     await pressButton(/^T1,/);
 
@@ -185,7 +207,9 @@ describe('Takeaway', () => {
   it('shows the waiting time, amount and status of an order', async () => {
     await renderLive('Takeaway');
 
-    expect(screen.getByRole('button', { name: /HK-20440/ })).toHaveTextContent(/Waiting 14 min€31\.50Preparing/);
+    expect(screen.getByRole('button', { name: /HK-20440/ })).toHaveTextContent(
+      /Waiting 14 min€31\.50Preparing/,
+    );
   });
 
   it('follows a status change', async () => {
@@ -201,7 +225,9 @@ describe('Tills', () => {
   it('shows the cashier, last contact, shift total and state of a till', async () => {
     await renderLive('Tills');
 
-    expect(screen.getByRole('button', { name: /Till 1/ })).toHaveTextContent(/Cashier 4\sLast seen 19:40€2,480\.10Open/);
+    expect(screen.getByRole('button', { name: /Till 1/ })).toHaveTextContent(
+      /Cashier 4\sLast seen 19:40€2,480\.10Open/,
+    );
   });
 
   it('flags a till that becomes silent', async () => {
@@ -209,7 +235,9 @@ describe('Tills', () => {
 
     await emitEvent({ name: 'till:update', payload: { ...openTill, isSilent: true } });
 
-    expect(within(screen.getByRole('alert')).getByText('1 till is not reporting')).toBeOnTheScreen();
+    expect(
+      within(screen.getByRole('alert')).getByText('1 till is not reporting'),
+    ).toBeOnTheScreen();
   });
 
   it('shows the cash difference of a closed shift', async () => {

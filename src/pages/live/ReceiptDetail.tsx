@@ -73,7 +73,7 @@ type ReceiptDetailProps = {
   subtitle: string;
   /** A table with a split bill has several receipts. */
   receiptIds: string[];
-}
+};
 
 export function ReceiptDetail({ receiptIds, ...frameProps }: ReceiptDetailProps): ReactElement {
   return (

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
-import { buildDeliveredMessage, createMessagesRoutes, pendingMessage } from '../../../dev/fakeServer/messages';
+import {
+  buildDeliveredMessage,
+  createMessagesRoutes,
+  pendingMessage,
+} from '../../../dev/fakeServer/messages';
 import { replaceRoutes } from '../../../dev/fakeServer/replaceRoutes';
 import { HttpError } from '../../../dev/fakeServer/types';
 import { fillField, pressButton, pressControl } from '../../../dev/testing/renderApp';
@@ -50,7 +54,14 @@ describe('composing', () => {
 
     await sendText('a'.repeat(200));
 
-    expect(listSendRequests(server)).toMatchObject([{ level: 'critical', targetType: 'branch', targetId: 'branch-kitchen', text: 'a'.repeat(200) }]);
+    expect(listSendRequests(server)).toMatchObject([
+      {
+        level: 'critical',
+        targetType: 'branch',
+        targetId: 'branch-kitchen',
+        text: 'a'.repeat(200),
+      },
+    ]);
   });
 
   it('counts an emoji as one character and ignores surrounding spaces', async () => {
@@ -83,7 +94,9 @@ describe('composing', () => {
 
     fillField('Search by name', 'cashier 9');
 
-    expect(screen.getByRole('radio', { name: /Cashier/ })).toHaveTextContent('Cashier 9Station Café');
+    expect(screen.getByRole('radio', { name: /Cashier/ })).toHaveTextContent(
+      'Cashier 9Station Café',
+    );
   });
 
   it('clears the text after sending', async () => {
@@ -160,7 +173,9 @@ describe('sent messages', () => {
 
     await sendText('Hello');
 
-    expect(screen.getByRole('button', { name: /Hello/ })).toHaveTextContent('HelloAll staff · 19:40Pending');
+    expect(screen.getByRole('button', { name: /Hello/ })).toHaveTextContent(
+      'HelloAll staff · 19:40Pending',
+    );
   });
 
   it('shows a message as delivered when a till acknowledges it', async () => {
@@ -169,7 +184,9 @@ describe('sent messages', () => {
 
     await emitEvent({ name: 'message:status', payload: buildDeliveredMessage() });
 
-    expect(screen.getByRole('button', { name: /Card terminal/ })).toHaveTextContent(/Delivered1 of 2 tills/);
+    expect(screen.getByRole('button', { name: /Card terminal/ })).toHaveTextContent(
+      /Delivered1 of 2 tills/,
+    );
   });
 
   it('explains a failed message', async () => {

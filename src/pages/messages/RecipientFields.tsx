@@ -94,7 +94,10 @@ export function StaffField({ value, error, onChange }: RecipientFieldProps): Rea
       {sheet.isOpen && (
         <BottomSheet title={label} hasList onClose={closeSheet}>
           <View style={styles.search}>
-            <SearchField isOnPage={false} label={t('messages.searchStaff')} value={searchText}
+            <SearchField
+              isOnPage={false}
+              label={t('messages.searchStaff')}
+              value={searchText}
               onChangeText={setSearchText}
             />
           </View>

@@ -3,10 +3,19 @@ import { act, screen } from '@testing-library/react-native';
 import { runBackgroundCatchUp } from './pushRegistration';
 import { buildTokens } from '../../../dev/fakeServer/auth';
 import { aoiCoffee, harbourGroup } from '../../../dev/fakeServer/businesses';
-import { auditEvents, buildEvent, buildEventPage, createEventsRoutes } from '../../../dev/fakeServer/events';
+import {
+  auditEvents,
+  buildEvent,
+  buildEventPage,
+  createEventsRoutes,
+} from '../../../dev/fakeServer/events';
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { replaceRoutes } from '../../../dev/fakeServer/replaceRoutes';
-import { FakeBackgroundTask, FakeNotificationDisplay, FakePushGateway } from '../../../dev/standIns/push';
+import {
+  FakeBackgroundTask,
+  FakeNotificationDisplay,
+  FakePushGateway,
+} from '../../../dev/standIns/push';
 import { changeAppState } from '../../../dev/testing/appState';
 import { advanceTime, flushRequests, renderApp } from '../../../dev/testing/renderApp';
 import { renderConnectedApp } from '../../../dev/testing/renderConnectedApp';
@@ -25,7 +34,9 @@ function storeEvents(server: FakeServer, newEvents: AuditEventItem[]) {
 
 async function renderInBackground(notifications = new FakeNotificationDisplay()) {
   const server = new FakeServer();
-  server.setHandler('GET /account/notification-settings', () => ({ eventTypes: ['receipt_cancel'] }));
+  server.setHandler('GET /account/notification-settings', () => ({
+    eventTypes: ['receipt_cancel'],
+  }));
   const app = await renderConnectedApp({ server, services: { notifications } });
   await changeAppState('background');
 
@@ -57,13 +68,18 @@ describe('an event that arrives in the background', () => {
     ]);
   });
 
-  it.each([false, true])('raises the bell from 2 to 3 with deniesPermission=%s', async (deniesPermission) => {
-    const { publishEvent } = await renderInBackground(new FakeNotificationDisplay({ deniesPermission }));
+  it.each([false, true])(
+    'raises the bell from 2 to 3 with deniesPermission=%s',
+    async (deniesPermission) => {
+      const { publishEvent } = await renderInBackground(
+        new FakeNotificationDisplay({ deniesPermission }),
+      );
 
-    await publishEvent(buildEvent(4));
+      await publishEvent(buildEvent(4));
 
-    expect(screen.getByLabelText('Notifications, 3 unread')).toBeOnTheScreen();
-  });
+      expect(screen.getByLabelText('Notifications, 3 unread')).toBeOnTheScreen();
+    },
+  );
 
   it('notifies once when it is delivered twice', async () => {
     const { notifications, publishEvent } = await renderInBackground();
@@ -94,7 +110,10 @@ describe('an event that arrives in the background', () => {
   });
 
   it('notifies through any push gateway', async () => {
-    const services = { notifications: new FakeNotificationDisplay(), pushGateway: new FakePushGateway() };
+    const services = {
+      notifications: new FakeNotificationDisplay(),
+      pushGateway: new FakePushGateway(),
+    };
     await renderApp({ services });
     await changeAppState('background');
 
@@ -119,7 +138,11 @@ it('never notifies an event that arrived in the foreground', async () => {
 describe('the background task', () => {
   it('notifies only new, unread events of enabled types', async () => {
     const { server } = await renderInBackground();
-    storeEvents(server, [buildEvent(6, { read: true }), buildEvent(5, { type: 'discount' }), buildEvent(4)]);
+    storeEvents(server, [
+      buildEvent(6, { read: true }),
+      buildEvent(5, { type: 'discount' }),
+      buildEvent(4),
+    ]);
 
     expect(await runHeadlessTask(server)).toEqual(['event-4']);
   });
@@ -140,21 +163,27 @@ describe('the background task', () => {
     expect(await runHeadlessTask(server)).toEqual(['event-4']);
   });
 
-  it.each(['GET /events', 'GET /account/notification-settings'])('notifies on the next run after %s fails', async (route) => {
-    const { server } = await renderInBackground();
-    storeEvents(server, [buildEvent(4)]);
-    server.setFailure(500, route);
-    await runHeadlessTask(server);
-    server.clearFailures();
+  it.each(['GET /events', 'GET /account/notification-settings'])(
+    'notifies on the next run after %s fails',
+    async (route) => {
+      const { server } = await renderInBackground();
+      storeEvents(server, [buildEvent(4)]);
+      server.setFailure(500, route);
+      await runHeadlessTask(server);
+      server.clearFailures();
 
-    expect(await runHeadlessTask(server)).toEqual(['event-4']);
-  });
+      expect(await runHeadlessTask(server)).toEqual(['event-4']);
+    },
+  );
 
   it('finds an event on a later page', async () => {
     const { server } = await renderInBackground();
     const getPage = jest
       .fn()
-      .mockReturnValueOnce({ ...buildEventPage([buildEvent(5, { type: 'discount' })]), nextCursor: 'next' })
+      .mockReturnValueOnce({
+        ...buildEventPage([buildEvent(5, { type: 'discount' })]),
+        nextCursor: 'next',
+      })
       .mockReturnValueOnce(buildEventPage([buildEvent(4)]));
     server.setHandler('GET /events', getPage);
 
@@ -163,15 +192,27 @@ describe('the background task', () => {
 
   it('summarizes the events before the newest five', async () => {
     const { server } = await renderInBackground();
-    storeEvents(server, [10, 9, 8, 7, 6, 5, 4].map((sequence) => buildEvent(sequence)));
+    storeEvents(
+      server,
+      [10, 9, 8, 7, 6, 5, 4].map((sequence) => buildEvent(sequence)),
+    );
 
-    expect(await runHeadlessTask(server)).toEqual(['overflow', 'event-6', 'event-7', 'event-8', 'event-9', 'event-10']);
+    expect(await runHeadlessTask(server)).toEqual([
+      'overflow',
+      'event-6',
+      'event-7',
+      'event-8',
+      'event-9',
+      'event-10',
+    ]);
   });
 });
 
 describe('tapping a notification', () => {
   function launchByTap(namespace: string) {
-    const notifications = new FakeNotificationDisplay({ launchTarget: { namespace, eventId: 'event-3' } });
+    const notifications = new FakeNotificationDisplay({
+      launchTarget: { namespace, eventId: 'event-3' },
+    });
     return renderApp({ services: { notifications } });
   }
 
@@ -233,13 +274,16 @@ describe('registration', () => {
     expect(pushServices.backgroundTask.isScheduled).toBe(false);
   });
 
-  it.each([sessionEnded({ hasExpired: false }), businessSelected(buildTokens(aoiCoffee.id))])('dismisses the notifications on $type', async (action) => {
-    const { notifications, publishEvent, services } = await renderInBackground();
-    await publishEvent(buildEvent(4));
+  it.each([sessionEnded({ hasExpired: false }), businessSelected(buildTokens(aoiCoffee.id))])(
+    'dismisses the notifications on $type',
+    async (action) => {
+      const { notifications, publishEvent, services } = await renderInBackground();
+      await publishEvent(buildEvent(4));
 
-    await act(async () => getStore(services).dispatch(action));
-    await flushRequests();
+      await act(async () => getStore(services).dispatch(action));
+      await flushRequests();
 
-    expect(listDisplayedIds(notifications)).toEqual([]);
-  });
+      expect(listDisplayedIds(notifications)).toEqual([]);
+    },
+  );
 });
