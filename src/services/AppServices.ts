@@ -1,11 +1,11 @@
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
-import type { SessionTokens } from '../api/generated';
 import type { BarcodeScannerProps, DatePickerProps, HtmlDocumentViewProps } from './nativeViews';
 import type { BackgroundTask, NotificationDisplay, PushGateway } from './push';
 import type { RealtimeChannel } from './realtime';
 import type { Biometrics, CrashReporter } from './security';
+import type { SessionTokens } from '../api/generated';
 
 export type Unsubscribe = () => void;
 

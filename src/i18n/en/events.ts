@@ -57,7 +57,7 @@ export const events = {
     ownColumn: 'Rate',
     colleagueColumn: 'Colleagues',
     highlighted: 'Above colleagues',
-    smallSample: 'Too few receipts to compare: each side needs {{count}}.',
+    smallSample: 'Too few receipts to compare fairly (under {{count}}).',
     rateLabel: '{{type}}: {{rate}}, colleagues {{colleagueRate}}',
     emptyTitle: 'No staff activity in the last 7 days',
     emptyMessage: 'Everyone who works on a till appears here.',

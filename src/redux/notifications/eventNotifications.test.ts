@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { runBackgroundCatchUp } from './pushRegistration';
 import { buildTokens } from '../../../dev/fakeServer/auth';
 import { aoiCoffee, harbourGroup } from '../../../dev/fakeServer/businesses';
 import {
@@ -21,6 +20,7 @@ import { advanceTime, flushRequests, renderApp } from '../../../dev/testing/rend
 import { renderConnectedApp } from '../../../dev/testing/renderConnectedApp';
 import { createTestServices } from '../../../dev/testing/testServices';
 import type { AuditEventItem } from '../../api/generated';
+import { registerApp } from '../../registerApp';
 import { businessSelected, sessionEnded } from '../sessionSlice';
 import { getStore } from '../store';
 
@@ -32,11 +32,16 @@ function storeEvents(server: FakeServer, newEvents: AuditEventItem[]) {
   replaceRoutes(server, createEventsRoutes([...newEvents, ...auditEvents]));
 }
 
-async function renderInBackground(notifications = new FakeNotificationDisplay()) {
+function createServer() {
   const server = new FakeServer();
   server.setHandler('GET /account/notification-settings', () => ({
     eventTypes: ['receipt_cancel'],
   }));
+  return server;
+}
+
+async function renderInBackground(notifications = new FakeNotificationDisplay()) {
+  const server = createServer();
   const app = await renderConnectedApp({ server, services: { notifications } });
   await changeAppState('background');
 
@@ -52,8 +57,10 @@ async function renderInBackground(notifications = new FakeNotificationDisplay())
 async function runHeadlessTask(server: FakeServer) {
   const notifications = new FakeNotificationDisplay();
   await notifications.requestPermission();
-  const services = { ...createTestServices(server, buildTokens(harbourGroup.id)), notifications };
-  await getStore(services).dispatch(runBackgroundCatchUp());
+  const backgroundTask = new FakeBackgroundTask();
+  const services = createTestServices(server, buildTokens(harbourGroup.id));
+  registerApp({ ...services, notifications, backgroundTask });
+  await backgroundTask.runTask?.();
   return listDisplayedIds(notifications);
 }
 
@@ -114,7 +121,7 @@ describe('an event that arrives in the background', () => {
       notifications: new FakeNotificationDisplay(),
       pushGateway: new FakePushGateway(),
     };
-    await renderApp({ services });
+    await renderApp({ server: createServer(), services });
     await changeAppState('background');
 
     await act(async () => services.pushGateway.fireEvent(buildEvent(4)));
