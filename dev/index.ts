@@ -9,6 +9,7 @@ import { createBrowserServices } from './standIns/browserServices';
 if (Platform.OS === 'web') {
   registerApp(createBrowserServices(getDevelopmentApiUrl(location.host)));
 } else {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- A browser must not evaluate the native modules.
   const device = require('../src/infrastructure/deviceServices') as typeof DeviceServices;
   registerApp(
     device.createDeviceServices(getDevelopmentApiUrl(Constants.expoConfig?.hostUri ?? 'localhost')),
