@@ -1332,6 +1332,10 @@ export type DocumentTotals = {
   /** Added. */
   roundingAmount: string | null;
 };
+export type TotalRow = {
+  label: string;
+  amount: string;
+};
 export type DocumentReference = {
   id: string;
   kind: DocumentKind;
@@ -1396,6 +1400,8 @@ export type UploadedDocument = {
   note: string | null;
   lines: DocLine[];
   totals: DocumentTotals;
+  /** `totals` as labelled, signed display rows. */
+  totalRows: TotalRow[];
   /** Empty unless the status is pending_approval. */
   checks: (
     PriceIncreaseCheck | DuplicateCheck | BankAccountCheck | TotalsMismatchCheck
@@ -1441,6 +1447,8 @@ export type DocumentDetail = {
   note: string | null;
   lines: DocLine[];
   totals: DocumentTotals;
+  /** `totals` as labelled, signed display rows. */
+  totalRows: TotalRow[];
   /** Empty unless the status is pending_approval. */
   checks: (
     PriceIncreaseCheck | DuplicateCheck | BankAccountCheck | TotalsMismatchCheck

@@ -6,6 +6,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 from celery import Celery
+from kombu import Producer
 from kombu.exceptions import OperationalError
 from sqlalchemy.orm import Session
 
@@ -49,14 +50,22 @@ def schedule_task(function: Callable[[], None], *, interval: timedelta) -> None:
     celery_app.add_periodic_task(seconds, celery_app.signature(name), name=name, expires=seconds)
 
 
+def enqueue_task(name: str, *arguments: str) -> None:
+    """Raise at once if the broker is unreachable. A pooled connection would retry for seconds."""
+    with celery_app.connection_for_write(transport_options={"max_retries": 0}) as connection:
+        celery_app.tasks[name].apply_async(arguments, producer=Producer(connection))
+
+
 def enqueue_after_commit(db: Session, function: Callable[[], None]) -> None:
     """Run a scheduled task ahead of its schedule. The caller never waits for Redis."""
-    run_after_commit(db, lambda: enqueue_executor.submit(_enqueue_task, _get_task_name(function)))
+    run_after_commit(
+        db, lambda: enqueue_executor.submit(_try_enqueue_task, _get_task_name(function))
+    )
 
 
-def _enqueue_task(name: str) -> None:
+def _try_enqueue_task(name: str) -> None:
     try:
-        celery_app.send_task(name)
+        enqueue_task(name)
     except OperationalError as error:
         logger.warning("task %s was not enqueued and waits for its schedule: %s", name, error)
 

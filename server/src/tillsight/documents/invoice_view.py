@@ -26,7 +26,7 @@ environment = Environment(
 def render_invoice_html(document: Document) -> str:
     return environment.get_template("invoice.html").render(
         document=document,
-        total_rows=_list_total_rows(DocumentTotals.model_validate(document.totals)),
+        total_rows=list_total_rows(DocumentTotals.model_validate(document.totals)),
         format_amount=partial(
             _format_number, min_decimals=get_currency_precision(document.currency or "")
         ),
@@ -56,7 +56,7 @@ def _format_tax_label(tax: DocumentTax) -> str:
     return name if tax.rate is None else f"{name} {_format_number(tax.rate)}%"
 
 
-def _list_total_rows(totals: DocumentTotals) -> list[tuple[str, Decimal]]:
+def list_total_rows(totals: DocumentTotals) -> list[tuple[str, Decimal]]:
     """Return the label and signed amount of each row above the payable total."""
     rows = [("Subtotal", totals.subtotal)]
     for allowance in totals.allowances:

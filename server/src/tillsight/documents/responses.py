@@ -7,10 +7,10 @@ from tillsight.auth.scope import BranchScope
 from tillsight.documents.checks import build_reference, find_checks
 from tillsight.documents.content import DocumentTotals
 from tillsight.documents.enums import DocumentKind
-from tillsight.documents.invoice_view import render_invoice_html
+from tillsight.documents.invoice_view import list_total_rows, render_invoice_html
 from tillsight.documents.models import Document
 from tillsight.documents.persistence import read_lines
-from tillsight.documents.schemas import DocumentDetail, DocumentItem
+from tillsight.documents.schemas import DocumentDetail, DocumentItem, TotalRow
 from tillsight.documents.service import get_approval_scope
 
 
@@ -37,13 +37,17 @@ def build_document_detail(
     linked_document = document.source_document or document.derived_document
     has_view = document.kind is DocumentKind.E_INVOICE or document.source_document is not None
     is_approver = get_approval_scope(member).includes_branch(document.branch_id)
+    totals = DocumentTotals.model_validate(document.totals)
     return DocumentDetail(
         **dict(build_document_item(document, check_count=len(checks))),
         counterparty_tax_id=document.counterparty_tax_id,
         bank_accounts=document.bank_accounts,
         note=document.note,
         lines=read_lines(document),
-        totals=DocumentTotals.model_validate(document.totals),
+        totals=totals,
+        total_rows=[
+            TotalRow(label=label, amount=amount) for label, amount in list_total_rows(totals)
+        ],
         checks=checks,
         linked_document=build_reference(linked_document) if linked_document else None,
         can_decide=document.is_pending and is_approver,

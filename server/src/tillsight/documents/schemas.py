@@ -79,12 +79,18 @@ class DocumentPage(Page[DocumentItem]):
     pass
 
 
+class TotalRow(Schema):
+    label: str
+    amount: DecimalString
+
+
 class DocumentDetail(DocumentItem):
     counterparty_tax_id: str | None
     bank_accounts: list[str]
     note: str | None
     lines: list[DocLine]
     totals: DocumentTotals
+    total_rows: list[TotalRow] = Field(description="`totals` as labelled, signed display rows.")
     checks: list[DocumentCheck] = Field(description="Empty unless the status is pending_approval.")
     linked_document: DocumentReference | None = Field(
         description="An e-invoice's supplier invoice or return, and the reverse."

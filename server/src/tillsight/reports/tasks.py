@@ -4,7 +4,6 @@ import logging
 from datetime import timedelta
 from uuid import UUID
 
-from kombu import Producer
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
@@ -12,7 +11,7 @@ from tillsight.businesses.periods import DateRange
 from tillsight.businesses.service import get_business
 from tillsight.core.clock import get_current_time
 from tillsight.core.database import open_transaction
-from tillsight.core.jobs import celery_app, schedule_task
+from tillsight.core.jobs import celery_app, enqueue_task, schedule_task
 from tillsight.reports.catalog import get_report
 from tillsight.reports.definitions import ReportContext
 from tillsight.reports.models import ReportRun
@@ -34,9 +33,7 @@ def update_queued_run(db: Session, run_id: UUID, **values: object) -> ReportRun 
 
 def enqueue_run(run_id: UUID) -> None:
     try:
-        # A pooled connection would retry an unreachable broker for seconds, blocking the request.
-        with celery_app.connection_for_write(transport_options={"max_retries": 0}) as connection:
-            execute_run.apply_async((str(run_id),), producer=Producer(connection))
+        enqueue_task(execute_run.name, str(run_id))
     except Exception:
         logger.exception("report run could not be enqueued (id=%s)", run_id)
         _commit_update(run_id, status=ReportRunStatus.FAILED)
