@@ -14,7 +14,7 @@ from tillsight.core.bulk_insert import copy_rows
 from tillsight.core.models import generate_id
 from tillsight.core.money import ZERO, round_half_up
 from tillsight.expenses.models import Expense
-from tillsight.rollups.models import HourlySales
+from tillsight.rollups.models import DailySales
 
 # Values: the fraction of average daily net sales, and its relative variation from day to day.
 BRANCH_EXPENSES = {
@@ -61,11 +61,11 @@ def seed_expenses(db: Session, demo: DemoBusiness, *, history_days: int) -> None
 
 def _load_average_daily_sales(db: Session, demo: DemoBusiness) -> dict[UUID | None, Decimal]:
     """Map each branch id, and None for the whole business, to its average net sales per day."""
-    net_sales = func.sum(HourlySales.turnover - HourlySales.tax_amount)
+    net_sales = func.sum(DailySales.turnover - DailySales.tax_amount)
     statement = (
-        select(HourlySales.branch_id, net_sales / func.count(HourlySales.business_date.distinct()))
+        select(DailySales.branch_id, net_sales / func.count())
         .filter_by(business_id=demo.business.id)
-        .group_by(HourlySales.branch_id)
+        .group_by(DailySales.branch_id)
     )
     averages: dict[UUID | None, Decimal] = dict(db.execute(statement).all())
     return averages | {None: sum(averages.values(), ZERO)}

@@ -1,9 +1,10 @@
 """The demo's sales history."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from concurrent.futures import ProcessPoolExecutor
 from datetime import date, datetime, timedelta
 from multiprocessing import get_context
+from uuid import UUID
 
 from rich.progress import track
 from sqlalchemy import func, select
@@ -25,19 +26,22 @@ DAYS_PER_TRANSACTION = 14
 
 
 def seed_sales(branches: Sequence[DemoBranch], *, history_days: int) -> None:
-    """Store each branch's receipts from its latest stored receipt until now."""
+    """Store each till's receipts from its latest stored receipt until now."""
     now = get_current_time()
     history_start = now - timedelta(days=history_days)
-    start_times = [_find_latest_closing_time(branch) or history_start for branch in branches]
+    start_times = {
+        till.id: _find_latest_closing_time(till) or history_start
+        for branch in branches
+        for till in branch.tills
+    }
     # A business date can differ from the UTC date by one day in either direction.
-    days = DateRange(min(start_times).date() - ONE_DAY, now.date() + ONE_DAY).list_dates()
+    days = DateRange(min(start_times.values()).date() - ONE_DAY, now.date() + ONE_DAY).list_dates()
     offsets = range(0, len(days), DAYS_PER_TRANSACTION)
     with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
         for offset in track(offsets, description="Seeding demo sales", console=error_console):
             chunk = days[offset : offset + DAYS_PER_TRANSACTION]
             futures = [
-                executor.submit(_store_days, branch, chunk, start_time, now)
-                for branch, start_time in zip(branches, start_times, strict=True)
+                executor.submit(_store_days, branch, chunk, start_times, now) for branch in branches
             ]
             for future in futures:
                 future.result()
@@ -59,30 +63,20 @@ def select_till_receipts(
     ]
 
 
-def _find_latest_closing_time(demo: DemoBranch) -> datetime | None:
+def _find_latest_closing_time(till: Till) -> datetime | None:
     with open_transaction() as db:
-        return db.scalar(
-            select(func.max(Receipt.closed_at)).where(
-                Receipt.business_id == demo.business.id, Receipt.branch_id == demo.branch.id
-            )
-        )
+        return db.scalar(select(func.max(Receipt.closed_at)).filter_by(till_id=till.id))
 
 
 def _store_days(
-    demo: DemoBranch, days: Sequence[date], start_time: datetime, end_time: datetime
+    demo: DemoBranch, days: Sequence[date], start_times: Mapping[UUID, datetime], end_time: datetime
 ) -> None:
     receipts_by_day = [
         generate_day_receipts(demo.profile, business=demo.business, day=day) for day in days
     ]
-    with open_transaction() as db:
-        for till in demo.tills:
-            drafts = [
-                build_receipt_draft(receipt, business=demo.business)
-                for receipt in select_till_receipts(
-                    demo, till, receipts_by_day, start_time, end_time
-                )
-            ]
-            source = ReceiptSource(
-                business=demo.business, branch_id=till.branch_id, till_id=till.id
-            )
+    for till in demo.tills:
+        receipts = select_till_receipts(demo, till, receipts_by_day, start_times[till.id], end_time)
+        drafts = [build_receipt_draft(receipt, business=demo.business) for receipt in receipts]
+        source = ReceiptSource(business=demo.business, branch_id=till.branch_id, till_id=till.id)
+        with open_transaction() as db:
             store_receipts(db, source=source, drafts=drafts)

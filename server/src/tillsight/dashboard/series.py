@@ -1,90 +1,115 @@
 """Turnover per hour and per day, with zeros for intervals without sales."""
 
 from collections import defaultdict
+from collections.abc import Collection, Mapping
 from datetime import date, datetime
 from decimal import Decimal
 from itertools import accumulate
-from typing import NamedTuple, TypeVar
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy.orm import Session
 
 from tillsight.auth.scope import BranchScope
-from tillsight.businesses.periods import DateRange, Period
-from tillsight.dashboard.schemas import DailySales, HourlySalesItem, HourlySalesPage
-from tillsight.rollups.models import HourlySales
-from tillsight.rollups.queries import build_hourly_sales_filter
+from tillsight.businesses.models import Business
+from tillsight.businesses.periods import ONE_DAY, DateRange
+from tillsight.dashboard.schemas import HourlySalesItem, HourlySalesPage, TurnoverCurve
+from tillsight.rollups.models import DailySales, HourlySales
+from tillsight.rollups.queries import build_dates_filter, build_sales_sums
 
-KeyT = TypeVar("KeyT")
+DAILY_SUMS = build_sales_sums(DailySales)
+SALES_BY_DATE = select(DailySales.business_date, *DAILY_SUMS).group_by(DailySales.business_date)
+SALES_BY_HOUR = select(
+    HourlySales.business_date,
+    HourlySales.hour,
+    func.sum(HourlySales.turnover),
+    func.sum(HourlySales.receipt_count),
+).group_by(HourlySales.business_date, HourlySales.hour)
+
+FiguresByDate = Mapping[date, Mapping[str, Any]]
+"""The values of `build_sales_sums` by date and label."""
 
 
-class IntervalSales(NamedTuple):
+class HourSales(NamedTuple):
     turnover: Decimal
     receipt_count: int
+
+
+def load_daily_figures(
+    db: Session, *, scope: BranchScope, dates: Collection[date]
+) -> FiguresByDate:
+    statement = SALES_BY_DATE.where(build_dates_filter(DailySales, scope, dates))
+    names = [column.name for column in DAILY_SUMS]
+    figures = {day: dict(zip(names, sums, strict=True)) for day, *sums in db.execute(statement)}
+    no_sales = dict.fromkeys(names, scope.business.zero_amount)
+    return defaultdict(lambda: no_sales, figures)
 
 
 def list_hourly_sales(
     db: Session, *, scope: BranchScope, day: date, branch_id: UUID | None = None
 ) -> HourlySalesPage:
     """Return 24 items in business-day order. `branch_id` only labels them."""
-    sales = _sum_sales(db, scope, DateRange(day, day), group_column=HourlySales.hour)
+    sales = _load_hourly_sales(db, scope, [day])
     items = [
         HourlySalesItem(
             branch_id=branch_id,
             date=day,
             hour=hour,
-            turnover=sales[hour].turnover,
-            receipt_count=sales[hour].receipt_count,
+            turnover=sales[day, hour].turnover,
+            receipt_count=sales[day, hour].receipt_count,
         )
         for hour in scope.business.calendar.list_hours()
     ]
-    return HourlySalesPage(items=items, next_cursor=None, untimed_turnover=sales[None].turnover)
-
-
-def list_daily_sales(db: Session, *, scope: BranchScope, date_range: DateRange) -> list[DailySales]:
-    sales = _sum_sales(db, scope, date_range, group_column=HourlySales.business_date)
-    return [
-        DailySales(date=day, turnover=sales[day].turnover, receipt_count=sales[day].receipt_count)
-        for day in date_range.list_dates()
-    ]
-
-
-def list_cumulative_turnover(
-    db: Session,
-    *,
-    scope: BranchScope,
-    period: Period,
-    date_range: DateRange,
-    cutoff: datetime | None = None,
-) -> list[Decimal]:
-    """Return the running total per hour of a day or per day of a longer period, up to `cutoff`."""
-    calendar = scope.business.calendar
-    if period is not Period.DAY:
-        end = calendar.get_business_date(cutoff) if cutoff else date_range.end
-        days = list_daily_sales(db, scope=scope, date_range=DateRange(date_range.start, end))
-        return list(accumulate(day.turnover for day in days))
-    hourly_sales = list_hourly_sales(db, scope=scope, day=date_range.start)
-    amounts = [item.turnover for item in hourly_sales.items]
-    # Sales without a time offset the whole curve, so that it ends at the day's turnover.
-    amounts[0] += hourly_sales.untimed_turnover
-    if cutoff:
-        amounts = amounts[: calendar.list_hours().index(calendar.get_local_time(cutoff).hour) + 1]
-    return list(accumulate(amounts))
-
-
-def _sum_sales(
-    db: Session,
-    scope: BranchScope,
-    date_range: DateRange,
-    *,
-    group_column: InstrumentedAttribute[KeyT],
-) -> defaultdict[KeyT, IntervalSales]:
-    rows = db.execute(
-        select(group_column, func.sum(HourlySales.turnover), func.sum(HourlySales.receipt_count))
-        .where(build_hourly_sales_filter(scope, date_range))
-        .group_by(group_column)
+    return HourlySalesPage(
+        items=items, next_cursor=None, untimed_turnover=sales[day, None].turnover
     )
-    no_sales = IntervalSales(scope.business.zero_amount, 0)
-    sales = {key: IntervalSales(turnover, receipt_count) for key, turnover, receipt_count in rows}
+
+
+def build_daily_curve(
+    business: Business,
+    figures: FiguresByDate,
+    *,
+    current_range: DateRange,
+    previous_range: DateRange,
+    cutoff: datetime | None,
+) -> TurnoverCurve:
+    """Return the running totals per day. The current one ends on the day of `cutoff`."""
+
+    def accumulate_turnover(date_range: DateRange) -> list[Decimal]:
+        return list(accumulate(figures[day]["turnover"] for day in date_range.list_dates()))
+
+    end = business.calendar.get_business_date(cutoff) if cutoff else current_range.end
+    return TurnoverCurve(
+        current=accumulate_turnover(DateRange(current_range.start, end)),
+        previous=accumulate_turnover(previous_range),
+    )
+
+
+def load_hourly_curve(
+    db: Session, *, scope: BranchScope, day: date, cutoff: datetime | None
+) -> TurnoverCurve:
+    """Return the running totals per hour. The current one ends in the hour of `cutoff`."""
+    calendar = scope.business.calendar
+    hours = calendar.list_hours()
+    sales = _load_hourly_sales(db, scope, [day - ONE_DAY, day])
+
+    def accumulate_turnover(business_date: date) -> list[Decimal]:
+        amounts = [sales[business_date, hour].turnover for hour in hours]
+        # Sales without a time offset the whole curve, so that it ends at the day's turnover.
+        amounts[0] += sales[business_date, None].turnover
+        return list(accumulate(amounts))
+
+    hour_count = hours.index(calendar.get_local_time(cutoff).hour) + 1 if cutoff else len(hours)
+    return TurnoverCurve(
+        current=accumulate_turnover(day)[:hour_count], previous=accumulate_turnover(day - ONE_DAY)
+    )
+
+
+def _load_hourly_sales(
+    db: Session, scope: BranchScope, dates: Collection[date]
+) -> Mapping[tuple[date, int | None], HourSales]:
+    rows = db.execute(SALES_BY_HOUR.where(build_dates_filter(HourlySales, scope, dates)))
+    sales = {(day, hour): HourSales(turnover, count) for day, hour, turnover, count in rows}
+    no_sales = HourSales(scope.business.zero_amount, 0)
     return defaultdict(lambda: no_sales, sales)

@@ -12,7 +12,9 @@ def list_top_products(
     db: Session, *, scope: BranchScope, date_range: DateRange, limit: int
 ) -> list[TopProduct]:
     """List the `limit` products with the highest turnover."""
-    sales = select_product_sales(scope, date_range)
+    sales = select_product_sales(
+        scope, date_range, column_names=["product_id", "quantity", "turnover"]
+    )
     turnover = func.sum(sales.c.turnover).label("turnover")
     ranking = (
         select(sales.c.product_id, func.sum(sales.c.quantity).label("quantity"), turnover)

@@ -12,6 +12,7 @@ from tillsight.inventory.models import StockMovement
 from tillsight.products.models import Product
 from tillsight.reports.definitions import Column, ReportContext, Row
 from tillsight.reports.schemas import ColumnType
+from tillsight.rollups.definitions import MONTHLY_PRODUCT_SALES
 from tillsight.rollups.models import MonthlyProductSales
 from tillsight.rollups.queries import select_product_sales
 
@@ -87,7 +88,9 @@ def build_line_sums(sales: Subquery) -> list[Label[Any]]:
 
 def select_line_totals(context: ReportContext, key: str) -> Subquery:
     """Select `build_line_sums` grouped by the `monthly_product_sales` column named `key`."""
-    sales = select_product_sales(context.scope, context.date_range)
+    sales = select_product_sales(
+        context.scope, context.date_range, column_names=[key, *MONTHLY_PRODUCT_SALES.measures]
+    )
     return select(sales.c[key], *build_line_sums(sales)).group_by(sales.c[key]).subquery()
 
 

@@ -11,14 +11,11 @@ from uuid import UUID
 from babel.numbers import get_currency_precision
 from sqlalchemy import (
     ColumnElement,
-    Date,
-    DateTime,
     Integer,
     Label,
     Numeric,
     SQLColumnExpression,
     and_,
-    cast,
     func,
     select,
 )
@@ -27,10 +24,11 @@ from tillsight.auth.scope import BranchScope
 from tillsight.businesses.models import Branch, StaffMember
 from tillsight.businesses.periods import ONE_DAY, DateRange, Period, calculate_period_range
 from tillsight.businesses.service import list_branches
-from tillsight.core.sql import AnySelect
+from tillsight.core.sql import AnySelect, truncate_date
 from tillsight.documents.models import Document
 from tillsight.reports.definitions import ROW_LIMIT, ReportContext, ReportData, Row
-from tillsight.rollups.queries import build_hourly_sales_filter, build_sales_total_columns
+from tillsight.rollups.models import DailySales, ReceiptRollupRow
+from tillsight.rollups.queries import build_sales_sums
 from tillsight.sales.enums import ReceiptStatus, ReceiptType
 from tillsight.sales.models import Receipt
 
@@ -116,13 +114,22 @@ def build_time_filter(
 
 
 def select_sales_totals(
-    context: ReportContext, *keys: SQLColumnExpression[Any], extra_figures: Sequence[str] = ()
+    context: ReportContext,
+    *keys: SQLColumnExpression[Any],
+    extra_figures: Sequence[str] = (),
+    model: type[ReceiptRollupRow] = DailySales,
 ) -> AnySelect:
     """Select the Dashboard's turnover, receipt count and `extra_figures`, grouped by `keys`."""
     names = {"turnover", "receipt_count", *extra_figures}
-    figures = [item for item in build_sales_total_columns(context.business) if item.name in names]
-    sales_filter = build_hourly_sales_filter(context.scope, context.date_range)
-    return select(*keys, *figures).where(sales_filter).group_by(*keys)
+    figures = [item for item in build_sales_sums(model) if item.name in names]
+    return (
+        select(*keys, *figures)
+        .where(
+            context.scope.build_filter(model.business_id, model.branch_id),
+            build_date_filter(context, model.business_date),
+        )
+        .group_by(*keys)
+    )
 
 
 def select_receipt_totals(*keys: SQLColumnExpression[Any]) -> AnySelect:
@@ -153,7 +160,7 @@ def select_receipt_list(context: ReportContext) -> AnySelect:
 def build_period_start(period: Period, column: SQLColumnExpression[date]) -> Label[date]:
     if period is Period.DAY:
         return column.label("period")
-    return cast(func.date_trunc(period.value, cast(column, DateTime)), Date).label("period")
+    return truncate_date(period.value, column).label("period")
 
 
 def fill_gaps(rows: Sequence[Row], **axes: Sequence[object]) -> list[Row]:

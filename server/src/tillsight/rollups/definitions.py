@@ -1,23 +1,30 @@
 """The grouping keys and measures of each rollup, shared by increments, rebuilds and checks."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Date,
-    DateTime,
     SQLColumnExpression,
+    Text,
     case,
-    cast,
     func,
     literal,
     true,
 )
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tillsight.rollups.models import HourlySales, MonthlyProductSales, RollupRow
+from tillsight.businesses.periods import Period
+from tillsight.core.sql import truncate_date
+from tillsight.rollups.models import (
+    BusinessProductSales,
+    DailySales,
+    HourlySales,
+    MonthlyProductSales,
+    RollupRow,
+)
 from tillsight.sales.enums import LineStatus, ReceiptStatus, ReceiptType
 from tillsight.sales.models import Receipt, ReceiptLine
 
@@ -39,6 +46,10 @@ class RollupDefinition:
 
 _is_sale = Receipt.type == ReceiptType.SALE
 _has_cost = ReceiptLine.cost_amount.is_not(None)
+# Selecting this column repeats each source row once per period.
+_period = func.unnest(array([period.value for period in Period]), type_=Text).column_valued(
+    "periods", joins_implicitly=True
+)
 
 HOURLY_SALES = RollupDefinition(
     model=HourlySales,
@@ -67,11 +78,18 @@ HOURLY_SALES = RollupDefinition(
     is_empty=HourlySales.receipt_count + HourlySales.refund_count == 0,
 )
 
+DAILY_SALES = replace(
+    HOURLY_SALES,
+    model=DailySales,
+    keys={name: key for name, key in HOURLY_SALES.keys.items() if name != "hour"},
+    is_empty=DailySales.receipt_count + DailySales.refund_count == 0,
+)
+
 MONTHLY_PRODUCT_SALES = RollupDefinition(
     model=MonthlyProductSales,
     keys={
         "business_id": ReceiptLine.business_id,
-        "month": cast(func.date_trunc("month", cast(ReceiptLine.business_date, DateTime)), Date),
+        "month": truncate_date(Period.MONTH.value, ReceiptLine.business_date),
         "branch_id": ReceiptLine.branch_id,
         "product_id": ReceiptLine.product_id,
         "tax_rate": ReceiptLine.tax_rate,
@@ -93,4 +111,18 @@ MONTHLY_PRODUCT_SALES = RollupDefinition(
     is_empty=MonthlyProductSales.line_count == 0,
 )
 
-ROLLUPS = (HOURLY_SALES, MONTHLY_PRODUCT_SALES)
+BUSINESS_PRODUCT_SALES = replace(
+    MONTHLY_PRODUCT_SALES,
+    model=BusinessProductSales,
+    keys={
+        "business_id": ReceiptLine.business_id,
+        "period": _period,
+        "start_date": truncate_date(_period, ReceiptLine.business_date),
+        "product_id": ReceiptLine.product_id,
+        "tax_rate": ReceiptLine.tax_rate,
+    },
+    is_empty=BusinessProductSales.line_count == 0,
+)
+
+# In update order. The rows that all branches share are last, so their locks are held the shortest.
+ROLLUPS = (HOURLY_SALES, DAILY_SALES, MONTHLY_PRODUCT_SALES, BUSINESS_PRODUCT_SALES)

@@ -7,30 +7,25 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Identity, SmallInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tillsight.businesses.periods import Period
 from tillsight.core.models import Base
 
 
 class RollupRow(Base):
     __abstract__ = True
 
-    # A surrogate key, because the grouping key of each rollup has a nullable column.
+    # A surrogate key, because a grouping key can have a nullable column.
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     business_id: Mapped[UUID] = mapped_column(primary_key=True)
-    branch_id: Mapped[UUID]
     turnover: Mapped[Decimal]
     tax_amount: Mapped[Decimal]
 
 
-class HourlySales(RollupRow):
-    __tablename__ = "hourly_sales"
-    __table_args__ = (
-        UniqueConstraint(
-            "business_id", "business_date", "branch_id", "hour", postgresql_nulls_not_distinct=True
-        ),
-    )
+class ReceiptRollupRow(RollupRow):
+    __abstract__ = True
 
+    branch_id: Mapped[UUID]
     business_date: Mapped[date]
-    hour: Mapped[int | None] = mapped_column(SmallInteger)
     receipt_count: Mapped[int]
     refund_count: Mapped[int]
     # Positive. `turnover` is already net of it.
@@ -43,7 +38,36 @@ class HourlySales(RollupRow):
     tip_amount: Mapped[Decimal]
 
 
-class MonthlyProductSales(RollupRow):
+class LineRollupRow(RollupRow):
+    __abstract__ = True
+
+    product_id: Mapped[UUID]
+    tax_rate: Mapped[Decimal | None]
+    line_count: Mapped[int]
+    quantity: Mapped[Decimal]
+    # The remaining columns cover only the lines with a known cost.
+    costed_line_count: Mapped[int]
+    costed_net_amount: Mapped[Decimal]
+    cost_amount: Mapped[Decimal]
+
+
+class HourlySales(ReceiptRollupRow):
+    __tablename__ = "hourly_sales"
+    __table_args__ = (
+        UniqueConstraint(
+            "business_id", "business_date", "branch_id", "hour", postgresql_nulls_not_distinct=True
+        ),
+    )
+
+    hour: Mapped[int | None] = mapped_column(SmallInteger)
+
+
+class DailySales(ReceiptRollupRow):
+    __tablename__ = "daily_sales"
+    __table_args__ = (UniqueConstraint("business_id", "business_date", "branch_id"),)
+
+
+class MonthlyProductSales(LineRollupRow):
     __tablename__ = "monthly_product_sales"
     __table_args__ = (
         UniqueConstraint(
@@ -57,13 +81,26 @@ class MonthlyProductSales(RollupRow):
         ),
     )
 
+    branch_id: Mapped[UUID]
     # The first day of the month.
     month: Mapped[date]
-    product_id: Mapped[UUID]
-    tax_rate: Mapped[Decimal | None]
-    line_count: Mapped[int]
-    quantity: Mapped[Decimal]
-    # The remaining columns cover only the lines with a known cost.
-    costed_line_count: Mapped[int]
-    costed_net_amount: Mapped[Decimal]
-    cost_amount: Mapped[Decimal]
+
+
+class BusinessProductSales(LineRollupRow):
+    """The sales of all branches together. Each line counts in its day, its week and its month."""
+
+    __tablename__ = "business_product_sales"
+    __table_args__ = (
+        UniqueConstraint(
+            "business_id",
+            "period",
+            "start_date",
+            "product_id",
+            "tax_rate",
+            name="uq_business_product_sales_key",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+
+    period: Mapped[Period]
+    start_date: Mapped[date]

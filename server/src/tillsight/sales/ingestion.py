@@ -63,7 +63,11 @@ class WritePlan:
 def store_receipts(
     db: Session, *, source: ReceiptSource, drafts: Sequence[ReceiptDraft]
 ) -> list[RecordResult]:
-    """Store `drafts` idempotently, update the rollups, and return one result per draft."""
+    """Store `drafts` idempotently, update the rollups, and return one result per draft.
+
+    Rollup rows stay locked until the commit, so a transaction that calls this function twice can
+    deadlock with a concurrent writer of the same business.
+    """
     # Serialize batches of one source, so a concurrent resend reads the first one's rows.
     acquire_advisory_lock(db, name=f"receipt-source:{source.id}")
     plan = WritePlan(load_receipt_states(db, source=source, drafts=drafts))

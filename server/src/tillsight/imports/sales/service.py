@@ -29,10 +29,13 @@ from tillsight.imports.sales.summary import SalesImportSummary
 from tillsight.imports.spreadsheets.reading import read_files
 from tillsight.imports.spreadsheets.tables import ReadOptions
 from tillsight.imports.staging import StagingStore
+from tillsight.rollups.definitions import ROLLUPS
 from tillsight.sales.drafts import ReceiptSource
 
 MIN_ROWS_FOR_ANALYZE = 10_000
-ANALYZED_TABLES = "receipts, receipt_lines, products, hourly_sales, monthly_product_sales"
+ANALYZED_TABLES = ", ".join(
+    ["receipts", "receipt_lines", "products", *(rollup.model.__tablename__ for rollup in ROLLUPS)]
+)
 # Faster than pickle, which resolves every class again for each row.
 ROW_ADAPTER = TypeAdapter(SaleRow)
 

@@ -13,7 +13,7 @@ from tillsight.reports.definitions import Chart, Column, Report, ReportContext, 
 from tillsight.reports.parameters import INTERVAL_PARAM, get_interval
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
 from tillsight.reservations.models import Reservation, ReservationStatus
-from tillsight.rollups.models import HourlySales
+from tillsight.rollups.models import DailySales
 from tillsight.sales.models import Receipt
 
 SECONDS_PER_MINUTE = 60
@@ -30,7 +30,7 @@ RESERVATION_COUNT = Column("reservation_count", "Reservations", ColumnType.INTEG
 
 def query_branch_comparison(context: ReportContext) -> ReportData:
     statement = queries.select_sales_totals(
-        context, HourlySales.branch_id, extra_figures=["discounts", "refunds"]
+        context, DailySales.branch_id, extra_figures=["discounts", "refunds"]
     )
     names = queries.load_branch_names(context)
     rows = queries.fill_gaps(queries.fetch_rows(context, statement), branch_id=list(names))
@@ -40,8 +40,8 @@ def query_branch_comparison(context: ReportContext) -> ReportData:
 
 def query_branch_trend(context: ReportContext) -> ReportData:
     interval = get_interval(context)
-    period_start = queries.build_period_start(interval, HourlySales.business_date)
-    statement = queries.select_sales_totals(context, period_start, HourlySales.branch_id)
+    period_start = queries.build_period_start(interval, DailySales.business_date)
+    statement = queries.select_sales_totals(context, period_start, DailySales.branch_id)
     names = queries.load_branch_names(context)
     rows = [
         {**row, "branch": names[row["branch_id"]]} for row in queries.fetch_rows(context, statement)

@@ -9,7 +9,7 @@ from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData
 from tillsight.reports.product_sales import select_line_totals
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
-from tillsight.rollups.models import HourlySales
+from tillsight.rollups.models import DailySales
 from tillsight.sales.enums import ServiceType
 from tillsight.sales.models import Receipt
 
@@ -76,10 +76,10 @@ def _format_tax_rate(tax_rate: Decimal | None) -> str:
 def query_daily_close(context: ReportContext) -> ReportData:
     statement = queries.select_sales_totals(
         context,
-        HourlySales.business_date.label("date"),
+        DailySales.business_date.label("date"),
         extra_figures=["tax", "discounts", "refunds", *PAYMENT_LABELS],
     )
-    return queries.fetch_data(context, statement.order_by(HourlySales.business_date))
+    return queries.fetch_data(context, statement.order_by(DailySales.business_date))
 
 
 REPORTS = [

@@ -1,15 +1,16 @@
-"""Sales reports by date and time of day. All read the Dashboard's hourly rollup."""
+"""Sales reports by date and time of day. All read the Dashboard's rollups."""
 
 from collections.abc import Sequence
+from datetime import date
 from functools import partial
 
-from sqlalchemy import Integer, case, cast, func, select
+from sqlalchemy import Integer, Label, SQLColumnExpression, case, cast, func, select
 
 from tillsight.businesses.periods import DateRange, Period, calculate_period_range
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData, Row
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
-from tillsight.rollups.models import HourlySales
+from tillsight.rollups.models import DailySales, HourlySales
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 NO_TIME = "No time"
@@ -17,14 +18,14 @@ NO_TIME = "No time"
 WEEKDAY = Column("weekday", "Weekday", ColumnType.ORDERED_TEXT)
 HOUR = Column("hour", "Hour", ColumnType.ORDERED_TEXT)
 
-WEEKDAY_NAME = case(
-    dict(enumerate(WEEKDAY_NAMES, start=1)),
-    value=cast(func.extract("isodow", HourlySales.business_date), Integer),
-).label("weekday")
+
+def _build_weekday_name(business_date: SQLColumnExpression[date]) -> Label[str]:
+    weekday_number = cast(func.date_part("isodow", business_date), Integer)
+    return case(dict(enumerate(WEEKDAY_NAMES, start=1)), value=weekday_number).label("weekday")
 
 
 def query_sales_by_period(context: ReportContext, *, period: Period) -> ReportData:
-    period_start = queries.build_period_start(period, HourlySales.business_date)
+    period_start = queries.build_period_start(period, DailySales.business_date)
     statement = queries.select_sales_totals(context, period_start)
     data = ReportData(queries.fill_periods(context, queries.fetch_rows(context, statement), period))
     whole_periods = DateRange(
@@ -37,14 +38,15 @@ def query_sales_by_period(context: ReportContext, *, period: Period) -> ReportDa
 
 
 def query_sales_by_hour(context: ReportContext) -> ReportData:
-    rows = queries.fetch_rows(context, queries.select_sales_totals(context, HourlySales.hour))
+    statement = queries.select_sales_totals(context, HourlySales.hour, model=HourlySales)
+    rows = queries.fetch_rows(context, statement)
     return ReportData(_fill_hours(context, rows))
 
 
 def query_sales_by_weekday(context: ReportContext) -> ReportData:
     days = (
-        queries.select_sales_totals(context, HourlySales.business_date)
-        .add_columns(WEEKDAY_NAME)
+        queries.select_sales_totals(context, DailySales.business_date)
+        .add_columns(_build_weekday_name(DailySales.business_date))
         .subquery()
     )
     statement = select(
@@ -58,7 +60,8 @@ def query_sales_by_weekday(context: ReportContext) -> ReportData:
 
 
 def query_sales_by_weekday_and_hour(context: ReportContext) -> ReportData:
-    statement = queries.select_sales_totals(context, WEEKDAY_NAME, HourlySales.hour)
+    weekday = _build_weekday_name(HourlySales.business_date)
+    statement = queries.select_sales_totals(context, weekday, HourlySales.hour, model=HourlySales)
     rows = queries.fetch_rows(context, statement)
     return ReportData(_fill_hours(context, rows, weekday=WEEKDAY_NAMES))
 

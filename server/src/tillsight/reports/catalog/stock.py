@@ -16,7 +16,7 @@ from tillsight.reports.definitions import Chart, Column, Report, ReportContext, 
 from tillsight.reports.parameters import build_choice_param
 from tillsight.reports.product_sales import build_assortment_filter
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
-from tillsight.rollups.models import HourlySales
+from tillsight.rollups.models import DailySales
 from tillsight.rollups.queries import select_product_sales
 
 SALES_RATE_DAY_COUNT = 28
@@ -73,8 +73,10 @@ def _select_recent_sales(context: ReportContext) -> Subquery:
     """
     today = context.business.calendar.get_current_date()
     recent_days = DateRange(today - timedelta(days=SALES_RATE_DAY_COUNT - 1), today)
-    lines = select_product_sales(context.scope, recent_days)
-    first_sale_date = select(func.min(HourlySales.business_date)).filter_by(
+    lines = select_product_sales(
+        context.scope, recent_days, column_names=["branch_id", "product_id", "quantity"]
+    )
+    first_sale_date = select(func.min(DailySales.business_date)).filter_by(
         business_id=Branch.business_id, branch_id=Branch.id
     )
     age_days = cast(literal(today) - first_sale_date.scalar_subquery(), Integer) + 1
