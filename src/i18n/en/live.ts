@@ -34,7 +34,6 @@ export const live = {
     waiting: 'In progress',
     finished: 'Finished',
     waitingTime: 'Waiting {{duration}}',
-    unpaid: 'Unpaid',
     statuses: {
       new: 'New',
       preparing: 'Preparing',
@@ -84,7 +83,7 @@ export const live = {
     count_one: '1 receipt',
     count_other: '{{count, number}} receipts',
     statuses: {
-      open: 'Open',
+      open: 'Not paid yet',
       bill_requested: 'Bill requested',
       closed: 'Paid',
       cancelled: 'Cancelled',

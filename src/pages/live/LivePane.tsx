@@ -3,12 +3,13 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useLiveBranchId } from './useLiveBranchId';
 import { BranchFilter } from '../../components/filters/BranchFilter';
 import { FilterBar } from '../../components/filters/FilterBar';
+import { Row } from '../../components/layout/Stack';
 import { TwoPane } from '../../components/layout/TwoPane';
 import { filtersChanged } from '../../redux/filtersSlice';
 import { useAppDispatch } from '../../redux/hooks';
 
 interface LivePaneProps extends PropsWithChildren {
-  /** Shown after the branch filter. */
+  /** Shown after the branch filter. On a narrow screen they wrap together. */
   filters?: ReactNode;
   detail: ReactNode;
 }
@@ -25,7 +26,7 @@ export function LivePane({ filters, detail, children }: LivePaneProps): ReactEle
           value={selectedBranchId}
           onChange={(branchId) => dispatch(filtersChanged({ branchId }))}
         />
-        {filters}
+        <Row>{filters}</Row>
       </FilterBar>
       {children}
     </>

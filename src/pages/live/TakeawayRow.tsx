@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,14 +35,12 @@ export function TakeawayRow({ order, ...rowProps }: TakeawayRowProps): ReactElem
   const time = WAITING_STATUSES.includes(order.status)
     ? t('live.takeaway.waitingTime', { duration })
     : formatRecentTime(order.createdAt);
-  const isPaymentDue = !order.isPaid && order.status !== 'cancelled';
-  const progress = compact([time, isPaymentDue && t('live.takeaway.unpaid')]).join(' · ');
   return (
     <ListRow
       {...rowProps}
       leading={<IconTile icon={TakeawayIcon} tone={tone} />}
       title={`#${order.number}`}
-      subtitle={`${order.branchName}\n${progress}`}
+      subtitle={`${order.branchName}\n${time}`}
       trailing={
         <>
           <RowAmount amount={order.amount} />

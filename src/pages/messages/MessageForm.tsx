@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LevelPicker } from './LevelPicker';
-import { BranchField, StaffField } from './RecipientFields';
+import { RecipientField } from './RecipientField';
 import { MAX_TEXT_LENGTH, type MessageFormState } from './useMessageForm';
 import type { MessageTargetType } from '../../api/generated';
 import { AppText } from '../../components/AppText';
@@ -24,11 +24,6 @@ export function MessageForm({ form }: { form: MessageFormState }): ReactElement 
   const isOffline = useIsOffline();
   const { draft, updateDraft } = form;
   const counter = { length: form.textLength, max: MAX_TEXT_LENGTH };
-  const recipientProps = {
-    value: draft.targetId,
-    error: form.targetError,
-    onChange: (targetId: string | null) => updateDraft({ targetId }),
-  };
 
   function selectTargetType(targetType: MessageTargetType): void {
     if (targetType !== draft.targetType) {
@@ -45,8 +40,7 @@ export function MessageForm({ form }: { form: MessageFormState }): ReactElement 
         value={draft.targetType}
         onChange={selectTargetType}
       />
-      {draft.targetType === 'branch' && <BranchField {...recipientProps} />}
-      {draft.targetType === 'user' && <StaffField {...recipientProps} />}
+      <RecipientField form={form} />
       <Column gap="xs">
         <TextField
           multiline

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { MessageForm } from './MessageForm';
+import { RecipientSheet } from './RecipientSheet';
 import { SentMessages } from './SentMessages';
 import { useMessageForm } from './useMessageForm';
 import { Screen } from '../../components/layout/Screen';
@@ -37,6 +38,7 @@ export function MessagesScreen(): ReactElement {
       ) : (
         <SentMessages header={<MessageForm form={form} />} />
       )}
+      {form.recipientSheet.isOpen && <RecipientSheet form={form} />}
       <DiscardDraftDialog hasDraft={form.textLength > 0} />
     </Screen>
   );

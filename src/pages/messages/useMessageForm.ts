@@ -7,6 +7,7 @@ import { Keyboard } from 'react-native';
 import type { MessagesParams } from './MessagesScreen';
 import { getErrorMessage } from '../../api/errors';
 import { type MessageRequest, useSendMessageMutation } from '../../api/generated';
+import { type Disclosure, useDisclosure } from '../../hooks/useDisclosure';
 import { playErrorHaptic, showSuccessToast } from '../../services/feedback';
 
 export const MAX_TEXT_LENGTH = 500;
@@ -18,6 +19,7 @@ const EMPTY_DRAFT: MessageDraft = { level: 'info', targetType: 'all', targetId: 
 export interface MessageFormState {
   draft: MessageDraft;
   updateDraft: (fields: Partial<MessageDraft>) => void;
+  recipientSheet: Disclosure;
   textLength: number;
   isTextTooLong: boolean;
   textError: string | undefined;
@@ -55,6 +57,7 @@ function useIdempotentSend(): {
 export function useMessageForm(params: MessagesParams): MessageFormState {
   const { t } = useTranslation();
   const { sendDraft, ...sendState } = useIdempotentSend();
+  const recipientSheet = useDisclosure();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [appliedParams, setAppliedParams] = useState<MessagesParams>();
@@ -98,6 +101,7 @@ export function useMessageForm(params: MessagesParams): MessageFormState {
     ...sendState,
     draft,
     updateDraft,
+    recipientSheet,
     textLength,
     isTextTooLong,
     textError: isTextTooLong
