@@ -43,8 +43,19 @@ function executeRequest(request: ApiRequest, queryKey?: string): AppThunk<Promis
   };
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = (request, api) =>
-  (api.dispatch as AppDispatch)(executeRequest(request, api.queryCacheKey));
+interface EndpointOptions {
+  /** Set for large or short-lived responses, which would evict the entries of other screens. */
+  skipsOfflineCache?: boolean;
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions> = (
+  request,
+  api,
+  { skipsOfflineCache } = {},
+) => {
+  const queryKey = skipsOfflineCache ? undefined : api.queryCacheKey;
+  return (api.dispatch as AppDispatch)(executeRequest(request, queryKey));
+};
 
 export const baseApi = createApi({
   baseQuery,

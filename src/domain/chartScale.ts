@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
@@ -42,4 +43,13 @@ export function calculateSharePercents(values: number[]): number[] {
 /** Returns 0 for the minimum of `axis` and 1 for its maximum. */
 export function getAxisFraction({ min, max }: ValueAxis, value: number): number {
   return (value - min) / (max - min);
+}
+
+/** Returns the index of the point whose center is nearest to `position`. */
+export function findNearestIndex(
+  pointCount: number,
+  getCenter: (index: number) => number,
+  position: number,
+): number {
+  return minBy(range(pointCount), (index) => Math.abs(getCenter(index) - position)) ?? 0;
 }

@@ -23,6 +23,7 @@ export const lightColors = {
   accent: '#E8720C',
   chartSecondary: '#4E423A',
   chartTertiary: '#7FA3BD',
+  chartQuaternary: '#8B6BBF',
   navigationBackground: '#2E2824',
   navigationSelected: '#4B4643',
   navigationText: '#CFC8C2',
@@ -60,6 +61,7 @@ export const darkColors: Colors = {
   accent: '#F58A24',
   chartSecondary: '#D6CCC2',
   chartTertiary: '#7FA3BD',
+  chartQuaternary: '#A98BDB',
   navigationBackground: '#35302C',
   navigationSelected: '#514D4A',
   navigationText: '#CFC8C2',
@@ -86,6 +88,10 @@ export const chartSeries: ColorName[] = [
   'chartSecondary',
   'chartTertiary',
   'success',
-  'warning',
+  'chartQuaternary',
   'error',
 ];
+
+export function getSeriesColor(colors: Colors, seriesIndex: number): string {
+  return colors[chartSeries[seriesIndex] ?? 'outlineStrong'];
+}

@@ -14,10 +14,10 @@ export interface BarListItem {
   accessory?: ReactNode;
 }
 
-/** Labelled horizontal bars, scaled to the largest value. */
+/** Labelled horizontal bars, scaled to the largest magnitude. A negative value has a red bar. */
 export function BarList({ items }: { items: BarListItem[] }): ReactElement {
   const styles = useStyles();
-  const maxValue = Math.max(...items.map((item) => item.value));
+  const maxMagnitude = Math.max(...items.map((item) => Math.abs(item.value)));
   return (
     <Column gap="lg">
       {items.map(({ key, label, value, formattedValue, accessory }) => (
@@ -32,7 +32,15 @@ export function BarList({ items }: { items: BarListItem[] }): ReactElement {
             </Row>
           </Row>
           <View style={styles.track}>
-            {value > 0 && <View style={[styles.bar, { width: `${(value / maxValue) * 100}%` }]} />}
+            {value !== 0 && (
+              <View
+                style={[
+                  styles.bar,
+                  value < 0 && styles.negative,
+                  { width: `${(Math.abs(value) / maxMagnitude) * 100}%` },
+                ]}
+              />
+            )}
           </View>
         </Column>
       ))}
@@ -44,4 +52,5 @@ const useStyles = createStylesHook((colors) => ({
   label: { flex: 1, minWidth: '30%' },
   track: { height: spacing.sm, borderRadius: radii.full, backgroundColor: colors.surfaceVariant },
   bar: { flex: 1, borderRadius: radii.full, backgroundColor: colors.accent },
+  negative: { backgroundColor: colors.error },
 }));

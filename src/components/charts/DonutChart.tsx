@@ -6,10 +6,11 @@ import { Slice, VictoryPie } from 'victory-native';
 
 import { ChartGroup } from './ChartGroup';
 import { ChartPath } from './ChartPath';
+import { LegendRow } from './LegendRow';
 import { calculateSharePercents } from '../../domain/chartScale';
 import { formatPercent } from '../../domain/numbers';
-import { chartSeries } from '../../theme/colors';
-import { radii, spacing } from '../../theme/metrics';
+import { getSeriesColor } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Column, Row } from '../layout/Stack';
@@ -33,7 +34,7 @@ export function DonutChart({ shares }: { shares: DonutShare[] }): ReactElement {
   const entries = shares.map((share, index) => ({
     ...share,
     percent: percents[index] ?? 0,
-    color: colors[chartSeries[index] ?? 'outlineStrong'],
+    color: getSeriesColor(colors, index),
   }));
   const slices = entries.filter((entry) => entry.value > 0);
   const largestSlice = maxBy(slices, (slice) => slice.value);
@@ -79,18 +80,13 @@ export function DonutChart({ shares }: { shares: DonutShare[] }): ReactElement {
       </View>
       <Column gap="md" style={styles.legend}>
         {entries.map(({ label, value, formattedValue, percent, color }) => (
-          <Row key={label} accessible aria-label={`${label}: ${formattedValue}`}>
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText style={styles.label}>
-              {label}{' '}
-              <AppText variant="caption" color="textSecondary">
-                {value >= 0 && formatPercent(percent, 0)}
-              </AppText>
-            </AppText>
-            <AppText weight="semibold" isTabular>
-              {formattedValue}
-            </AppText>
-          </Row>
+          <LegendRow
+            key={label}
+            color={color}
+            label={label}
+            caption={value >= 0 ? formatPercent(percent, 0) : undefined}
+            formattedValue={formattedValue}
+          />
         ))}
       </Column>
     </Row>
@@ -101,6 +97,4 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   hole: { padding: RING_WIDTH + spacing.xs },
   legend: { flexGrow: 1, minWidth: MIN_LEGEND_WIDTH, maxWidth: '100%' },
-  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.full },
-  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,23 +1,31 @@
 import { type ReactElement, useId } from 'react';
 import { View } from 'react-native';
-import { Circle, Defs, LinearGradient, Stop, Svg } from 'react-native-svg';
+import { Circle, Defs, Line, LinearGradient, Stop, Svg } from 'react-native-svg';
 import { Area, Curve, VictoryArea, VictoryLine } from 'victory-native';
 
 import { CategoryAxis } from './CategoryAxis';
 import { ChartGroup } from './ChartGroup';
 import { ChartPath } from './ChartPath';
+import { TapSurface } from './TapSurface';
 import { VALUE_LABEL_WIDTH, ValueGrid } from './ValueGrid';
-import { calculateValueAxis, getAxisFraction } from '../../domain/chartScale';
+import { calculateValueAxis, findNearestIndex, getAxisFraction } from '../../domain/chartScale';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { getSeriesColor } from '../../theme/colors';
 import { useColors } from '../../theme/ThemeContext';
 
 const MARKER_RADIUS = 5;
 const PADDING = MARKER_RADIUS + 1;
+const DENSE_POINT_COUNT = 100;
 
 interface LineChartProps {
   /** One label per position. `values` can end before the last position. */
   labels: string[];
   values: number[];
+  /** Further solid lines, in the next series colors. */
+  otherSeries?: number[][];
+  /** The position of the markers. The default is the last of `values`. */
+  selectedIndex?: number;
+  onSelect?: (index: number) => void;
   /** Drawn as a dashed line behind `values`. */
   comparisonValues?: number[];
   /** Adds labelled grid lines. */
@@ -33,6 +41,9 @@ function buildPoints(values: number[]): { x: number; y: number }[] {
 export function LineChart({
   labels,
   values,
+  otherSeries = [],
+  selectedIndex = values.length - 1,
+  onSelect,
   comparisonValues = [],
   formatTick,
   height,
@@ -41,7 +52,8 @@ export function LineChart({
   const colors = useColors();
   const gradientId = useId();
   const { width, onLayout } = useMeasuredWidth();
-  const allValues = [...values, ...comparisonValues];
+  const series = [values, ...otherSeries];
+  const allValues = [...series.flat(), ...comparisonValues];
   const axis = formatTick
     ? calculateValueAxis(allValues)
     : { min: Math.min(0, ...allValues), max: Math.max(1, ...allValues), ticks: [] };
@@ -49,6 +61,9 @@ export function LineChart({
   const getX = (index: number): number => PADDING + ((width - 2 * PADDING) * index) / lastPosition;
   const getY = (value: number): number =>
     PADDING + (height - 2 * PADDING) * (1 - getAxisFraction(axis, value));
+  const markerX = getX(selectedIndex);
+  const hasLines = width > 0 && values.length > 1;
+  const strokeWidth = series.length * values.length > DENSE_POINT_COUNT ? 1.5 : 2.5;
   const plotProps = {
     standalone: false,
     width,
@@ -86,35 +101,49 @@ export function LineChart({
               }}
             />
           )}
-          {width > 0 && values.length > 1 && (
-            <>
-              <VictoryArea
-                {...plotProps}
-                data={buildPoints(values)}
-                dataComponent={
-                  <Area pathComponent={<ChartPath />} groupComponent={<ChartGroup />} />
-                }
-                style={{ data: { fill: `url(#${gradientId})`, stroke: 'none' } }}
-              />
-              <VictoryLine
-                {...plotProps}
-                data={buildPoints(values)}
-                style={{ data: { stroke: colors.accent, strokeWidth: 2.5 } }}
-              />
-            </>
-          )}
-          {width > 0 && (
-            <Circle
-              cx={getX(values.length - 1)}
-              cy={getY(values.at(-1) ?? 0)}
-              r={MARKER_RADIUS}
-              fill={colors.accent}
-              stroke={colors.surface}
-              strokeWidth={2}
+          {hasLines && otherSeries.length === 0 && (
+            <VictoryArea
+              {...plotProps}
+              data={buildPoints(values)}
+              dataComponent={<Area pathComponent={<ChartPath />} groupComponent={<ChartGroup />} />}
+              style={{ data: { fill: `url(#${gradientId})`, stroke: 'none' } }}
             />
           )}
+          {hasLines && onSelect && (
+            <Line
+              x1={markerX}
+              x2={markerX}
+              y1={PADDING}
+              y2={height - PADDING}
+              stroke={colors.outlineStrong}
+            />
+          )}
+          {hasLines &&
+            series.map((seriesValues, index) => (
+              <VictoryLine
+                key={index}
+                {...plotProps}
+                data={buildPoints(seriesValues)}
+                style={{ data: { stroke: getSeriesColor(colors, index), strokeWidth } }}
+              />
+            ))}
+          {width > 0 &&
+            series.map((seriesValues, index) => (
+              <Circle
+                key={index}
+                cx={markerX}
+                cy={getY(seriesValues[selectedIndex] ?? 0)}
+                r={MARKER_RADIUS}
+                fill={getSeriesColor(colors, index)}
+                stroke={colors.surface}
+                strokeWidth={2}
+              />
+            ))}
         </Svg>
         <CategoryAxis labels={labels} width={width} getCenter={getX} />
+        {onSelect && (
+          <TapSurface onTap={(x) => onSelect(findNearestIndex(labels.length, getX, x))} />
+        )}
       </View>
     </View>
   );

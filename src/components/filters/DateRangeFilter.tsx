@@ -5,7 +5,7 @@ import { Chip } from './Chip';
 import { DateRangeForm } from './DateRangeForm';
 import { type DatePreset, resolveDateRange } from '../../domain/datePresets';
 import { formatDateRange } from '../../domain/dates';
-import type { DateRange } from '../../domain/periods';
+import type { DateRange, IsoDate } from '../../domain/periods';
 import { useToday } from '../../hooks/useClock';
 import { CalendarIcon } from '../../theme/icons';
 import { BottomSheet } from '../sheets/BottomSheet';
@@ -17,6 +17,12 @@ interface DateRangeFilterProps<Preset> {
   presets: readonly Preset[];
   value: Preset | DateRange;
   onChange: (value: Preset | DateRange) => void;
+}
+
+function formatPresetRange(option: PresetOption | 'custom', today: IsoDate): string | undefined {
+  return option === 'custom' || option === 'anyDate'
+    ? undefined
+    : formatDateRange(resolveDateRange(option, today), today);
 }
 
 /** A chip that selects one of `presets` or a custom range. */
@@ -58,6 +64,7 @@ export function DateRangeFilter<Preset extends PresetOption>({
               options={[...presets, 'custom' as const].map((option) => ({
                 value: option,
                 label: getOptionLabel(option),
+                hint: formatPresetRange(option, today),
               }))}
               value={typeof value === 'string' ? value : 'custom'}
               onChange={(option) =>

@@ -16,6 +16,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** A short text at the end of the row. It is not part of the accessible name. */
+  hint?: string;
 }
 
 interface OptionListProps<Value> {
@@ -28,7 +30,8 @@ export function OptionList<Value>({
   options,
   value,
   onChange,
-}: OptionListProps<Value>): ReactElement {
+  onEndReached,
+}: OptionListProps<Value> & { onEndReached?: () => void }): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -37,6 +40,7 @@ export function OptionList<Value>({
       data={options}
       keyExtractor={(option) => String(option.value)}
       initialNumToRender={INITIAL_OPTION_COUNT}
+      onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       renderItem={({ item: option }) => {
@@ -45,6 +49,7 @@ export function OptionList<Value>({
           <ScalePressable
             role="radio"
             aria-checked={isSelected}
+            accessibilityHint={option.hint}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);
@@ -64,6 +69,17 @@ export function OptionList<Value>({
                   </AppText>
                 )}
               </Column>
+              {option.hint !== undefined && (
+                <AppText
+                  aria-hidden
+                  variant="caption"
+                  color="textSecondary"
+                  align="right"
+                  style={styles.hint}
+                >
+                  {option.hint}
+                </AppText>
+              )}
               {isSelected && (
                 <CheckIcon variant="Bold" size={sizes.icon} color={colors.primaryText} />
               )}
@@ -109,5 +125,6 @@ const useStyles = createStylesHook((colors) => ({
     padding: spacing.screen - spacing.sm,
     borderRadius: radii.input,
   },
+  hint: { maxWidth: '50%' },
   selected: { backgroundColor: colors.primaryContainer },
 }));

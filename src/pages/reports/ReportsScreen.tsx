@@ -1,7 +1,72 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { ReportCatalog } from './catalog/ReportCatalog';
+import { DEFAULT_SCOPE } from './form/useReportForm';
+import { ReportDetail } from './ReportDetail';
+import { api, type ReportDef } from '../../api/generated';
+import { useCachedQuery } from '../../api/useCachedQuery';
 import { Screen } from '../../components/layout/Screen';
+import { TwoPane } from '../../components/layout/TwoPane';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryBoundary } from '../../components/states/QueryBoundary';
+import { ListSkeleton, Skeleton } from '../../components/states/Skeleton';
+import { useBusiness } from '../../hooks/useBusiness';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { ReportsIcon } from '../../theme/icons';
+import { radii, sizes } from '../../theme/metrics';
+
+/** A tablet's detail pane. The dates and the branch carry over to the next selected report. */
+function ReportPane({ report }: { report: ReportDef | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const [scope, setScope] = useState(DEFAULT_SCOPE);
+  return report ? (
+    <ReportDetail key={report.id} report={report} scope={scope} onScopeChange={setScope} />
+  ) : (
+    <EmptyState
+      icon={ReportsIcon}
+      title={t('reports.placeholderTitle')}
+      message={t('reports.placeholderMessage')}
+    />
+  );
+}
 
 export function ReportsScreen(): ReactElement {
-  return <Screen title="Reports" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const isTablet = useIsTablet();
+  const catalogQuery = useCachedQuery(api.endpoints.listReports, undefined);
+  const [selectedId, setSelectedId] = useState<string>();
+  const openReport = (reportId: string): void => navigation.navigate('Report', { reportId });
+  return (
+    <Screen title={t('navigation.Reports')} subtitle={business.name}>
+      <QueryBoundary
+        query={catalogQuery}
+        errorMessage={t('reports.catalogFailed')}
+        skeleton={
+          <>
+            <Skeleton height={sizes.input} radius={radii.input} />
+            <ListSkeleton />
+          </>
+        }
+      >
+        {({ items }) => (
+          // The detail is outside the sub-tabs, so a swipe on its table never changes the category.
+          <TwoPane
+            list={
+              <ReportCatalog
+                reports={items}
+                selectedId={selectedId}
+                onSelect={isTablet ? setSelectedId : openReport}
+                onRefresh={catalogQuery.refetch}
+              />
+            }
+            detail={<ReportPane report={items.find(({ id }) => id === selectedId)} />}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,0 +1,105 @@
+import partition from 'lodash/partition';
+import { type PropsWithChildren, type ReactElement, use } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { PickerChip } from './PickerControls';
+import { isPickerParam, type ReportForm, type ReportFormOptions } from './useReportForm';
+import { BranchFilter } from '../../../components/filters/BranchFilter';
+import { DateRangeFilter } from '../../../components/filters/DateRangeFilter';
+import { FilterBar } from '../../../components/filters/FilterBar';
+import { SelectChip } from '../../../components/filters/SelectChip';
+import { Row } from '../../../components/layout/Stack';
+import { DetailPaneContext } from '../../../components/layout/TwoPane';
+import type { DatePreset } from '../../../domain/datePresets';
+import { radii, spacing } from '../../../theme/metrics';
+import { createStylesHook } from '../../../theme/ThemeContext';
+
+const DATE_PRESETS: DatePreset[] = [
+  'today',
+  'yesterday',
+  'last7Days',
+  'last30Days',
+  'thisWeek',
+  'lastWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisYear',
+  'lastYear',
+];
+
+/** Keeps the chips on one line, which leaves a small phone's height to the result. */
+function ScrollingFilterBar({ children }: PropsWithChildren): ReactElement {
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <FilterBar>{children}</FilterBar>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** Gives the chips a background, because the detail pane has the same color as they do. */
+function PaneFilterBar({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row wraps gap="xs" style={styles.paneBar}>
+      {children}
+    </Row>
+  );
+}
+
+export function ReportFilters({
+  report,
+  scope,
+  onScopeChange,
+  form,
+}: ReportFormOptions & { form: ReportForm }): ReactElement {
+  const Bar = use(DetailPaneContext) ? PaneFilterBar : ScrollingFilterBar;
+  const [pickerParams, choiceParams] = partition(report.params, isPickerParam);
+  return (
+    <Bar>
+      {pickerParams.map((param) => (
+        <PickerChip key={param.name} param={param} form={form} />
+      ))}
+      {report.hasDateRange && (
+        <DateRangeFilter
+          presets={DATE_PRESETS}
+          value={scope.dates}
+          onChange={(dates) => onScopeChange({ ...scope, dates })}
+        />
+      )}
+      {report.hasBranchFilter && (
+        <BranchFilter
+          permission="report.run"
+          value={scope.branchId}
+          onChange={(branchId) => onScopeChange({ ...scope, branchId })}
+        />
+      )}
+      {choiceParams.map((param) => (
+        <SelectChip
+          key={param.name}
+          title={param.label}
+          options={param.options}
+          value={form.selections[param.name]?.value ?? param.default ?? ''}
+          onChange={(value) => form.setSelection(param.name, { value })}
+        />
+      ))}
+    </Bar>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  paneBar: {
+    rowGap: 0,
+    marginHorizontal: spacing.screen,
+    marginBottom: spacing.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 1,
+    borderRadius: radii.button,
+    backgroundColor: colors.inputBackground,
+  },
+}));
