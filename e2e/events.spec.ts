@@ -1,17 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getControl, openTab, pressButton, signIn } from './support/app';
+import { getControl, openTab, pressButton, signIn, setVisibility } from './support/app';
 import { test } from './support/fixtures';
 import { cancelReceipt } from './support/tillActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-
-function setVisibility(page: Page, visibilityState: DocumentVisibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
 
 function listNotifications(page: Page) {
   return page.evaluate(() => window.notificationDisplay.displayedNotifications);

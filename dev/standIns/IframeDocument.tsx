@@ -1,3 +1,7 @@
-export function IframeDocument(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import type { HtmlDocumentViewProps } from '../../src/services/nativeViews';
+
+export function IframeDocument({ title, html }: HtmlDocumentViewProps): ReactElement {
+  return <iframe title={title} sandbox="" srcDoc={html} style={{ flex: 1, border: 0 }} />;
 }

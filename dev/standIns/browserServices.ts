@@ -1,3 +1,4 @@
+import { browserFilePicker } from './browserFilePicker';
 import { browserFileSharing } from './browserFileSharing';
 import { IframeDocument } from './IframeDocument';
 import { FakeBackgroundTask, FakeNotificationDisplay } from './push';
@@ -49,6 +50,7 @@ export function createBrowserServices(apiUrl: string): AppServices {
     connectivity: browserConnectivity,
     crashReporter: noopCrashReporter,
     biometrics: acceptingBiometrics,
+    filePicker: browserFilePicker,
     fileSharing: browserFileSharing,
     BarcodeScanner: SimulatedBarcodeScanner,
     DatePicker: TextDatePicker,

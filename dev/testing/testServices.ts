@@ -71,6 +71,7 @@ export function createTestServices(server: FakeServer, session: SessionTokens | 
     connectivity: { subscribe: () => () => undefined },
     crashReporter: noopCrashReporter,
     biometrics: acceptingBiometrics,
+    filePicker: { pickFile: async () => new Blob(['<Invoice/>']) },
     fileSharing: { sharePdf: jest.fn(), shareCsv: jest.fn() },
     BarcodeScanner: SimulatedBarcodeScanner,
     DatePicker: TextDatePicker,

@@ -1,6 +1,7 @@
 import { CameraBarcodeScanner } from './CameraBarcodeScanner';
 import { deviceBackgroundTask } from './deviceBackgroundTask';
 import { deviceBiometrics } from './deviceBiometrics';
+import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFileSharing } from './deviceFileSharing';
 import { deviceNotifications } from './deviceNotifications';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -25,6 +26,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     connectivity: createNetInfoConnectivity(apiUrl),
     crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     biometrics: deviceBiometrics,
+    filePicker: deviceFilePicker,
     fileSharing: deviceFileSharing,
     BarcodeScanner: CameraBarcodeScanner,
     DatePicker: NativeDatePicker,

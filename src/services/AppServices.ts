@@ -19,6 +19,11 @@ export interface Connectivity {
   subscribe: (listener: (isConnected: boolean) => void) => Unsubscribe;
 }
 
+export interface FilePicker {
+  /** Resolves to a value for `FormData`, or to null if the user cancels. */
+  pickFile: (mimeTypes: string[]) => Promise<Blob | null>;
+}
+
 /** Each function opens the system's share sheet. `title` becomes the file name. */
 export interface FileSharing {
   sharePdf: (document: { title: string; html: string; isLandscape?: boolean }) => Promise<void>;
@@ -36,6 +41,7 @@ export interface AppServices {
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   biometrics: Biometrics;
+  filePicker: FilePicker;
   fileSharing: FileSharing;
   BarcodeScanner: ComponentType<BarcodeScannerProps>;
   DatePicker: ComponentType<DatePickerProps>;

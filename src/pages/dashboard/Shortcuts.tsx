@@ -78,7 +78,10 @@ export function Shortcuts(): ReactElement | null {
           label={t('dashboard.toApprove')}
           count={pendingQuery.data?.count}
           onPress={() =>
-            navigation.navigate('Main', { screen: 'Documents', params: { showPending: true } })
+            navigation.navigate('Main', {
+              screen: 'Documents',
+              params: { screen: 'supplier_invoice', params: { status: 'pending_approval' } },
+            })
           }
         />
       )}

@@ -1,9 +1,12 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/layout/Screen';
+import { DocumentDetailView } from './DocumentDetailView';
 
 export type DocumentDetailParams = { documentId: string };
 
-export function DocumentDetailScreen(): ReactElement {
-  return <Screen title="DocumentDetail" />;
+export function DocumentDetailScreen({
+  route,
+}: StaticScreenProps<DocumentDetailParams>): ReactElement {
+  return <DocumentDetailView documentId={route.params.documentId} />;
 }

@@ -1,0 +1,57 @@
+import inRange from 'lodash/inRange';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentDetail } from '../../api/generated';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { BottomSheet } from '../../components/sheets/BottomSheet';
+
+const MIN_REASON_LENGTH = 3;
+const MAX_REASON_LENGTH = 250;
+
+interface RejectSheetProps {
+  invoice: DocumentDetail;
+  mutation: { isLoading: boolean; error?: unknown };
+  onReject: (reason: string) => unknown;
+  onClose: () => void;
+}
+
+export function RejectSheet({
+  invoice,
+  mutation,
+  onReject,
+  onClose,
+}: RejectSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const reason = text.trim();
+  const isValid = inRange(Array.from(reason).length, MIN_REASON_LENGTH, MAX_REASON_LENGTH + 1);
+  const title = t('documents.decision.rejectInvoice');
+
+  function submitForm(): void {
+    setWasSubmitted(true);
+    if (isValid) {
+      onReject(reason);
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={title}
+      subtitle={`${invoice.counterparty} · ${invoice.number}`}
+      onClose={onClose}
+    >
+      <TextField
+        multiline
+        autoFocus
+        label={t('documents.reason')}
+        value={text}
+        onChangeText={setText}
+        error={wasSubmitted && !isValid ? t('documents.decision.invalidReason') : undefined}
+      />
+      <SubmitButton variant="destructive" label={title} mutation={mutation} onPress={submitForm} />
+    </BottomSheet>
+  );
+}
