@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from tillsight.accounts import router as accounts
 from tillsight.auth import router as auth
-from tillsight.auth.dependencies import get_caller
+from tillsight.auth.dependencies import get_caller, get_detached_member
 from tillsight.businesses import router as businesses
 from tillsight.core import health
 from tillsight.core.schemas import ErrorResponse
@@ -36,6 +36,8 @@ USER_ROUTERS = [
     products.router,
     reports.router,
 ]
+# `get_caller` would hold a connection while these routes wait or parse a file.
+LONG_RUNNING_USER_ROUTERS = [reports.long_poll_router, documents.upload_router]
 TILL_ROUTERS = [
     sales.till_router,
     live.till_router,
@@ -59,8 +61,8 @@ def build_api_router() -> APIRouter:
         api_router.include_router(router)
     for router in USER_ROUTERS:
         api_router.include_router(router, dependencies=[Depends(get_caller)])
-    # This router authenticates by itself: `get_caller` would hold a connection while it waits.
-    api_router.include_router(reports.long_poll_router)
+    for router in LONG_RUNNING_USER_ROUTERS:
+        api_router.include_router(router, dependencies=[Depends(get_detached_member)])
 
     integration_router = APIRouter(prefix="/integration", tags=["integration"])
     for router in TILL_ROUTERS:

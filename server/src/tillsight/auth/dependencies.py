@@ -10,7 +10,7 @@ from tillsight.auth.callers import Caller, Member, load_caller
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.auth.tokens import decode_access_token
-from tillsight.core.dependencies import Database
+from tillsight.core.dependencies import Database, run_in_transaction
 from tillsight.core.errors import ForbiddenError
 
 access_token_scheme = OAuth2PasswordBearer(tokenUrl="auth/token", scheme_name="AccessToken")
@@ -34,6 +34,18 @@ async def get_member(caller: CurrentCaller) -> Member:
 
 
 CurrentMember = Annotated[Member, Depends(get_member)]
+
+
+async def get_detached_member(
+    request: Request, token: Annotated[str, Depends(access_token_scheme)]
+) -> Member:
+    claims = decode_access_token(token)
+    caller = await run_in_transaction(request, lambda db: load_caller(db, claims=claims))
+    return await get_member(caller)
+
+
+DetachedMember = Annotated[Member, Depends(get_detached_member)]
+"""Like `CurrentMember`, but without holding a connection until the request ends."""
 
 
 def require_scope(*codes: PermissionCode) -> params.Depends:

@@ -10,7 +10,7 @@ from tillsight.businesses.service import get_business
 from tillsight.cli.support import BusinessOption, error_console
 from tillsight.core.database import open_transaction
 from tillsight.core.errors import ApplicationError, InvalidInputError
-from tillsight.documents.intake import import_document_file
+from tillsight.documents.intake import import_document_file, parse_file
 from tillsight.documents.models import Document
 from tillsight.documents.readers.errors import MAX_FILE_BYTES
 
@@ -32,7 +32,10 @@ def import_documents(
         try:
             with open_transaction() as db:
                 result = import_document_file(
-                    db, business_id=business_id, branch_id=branch_id, file_content=_read_file(path)
+                    db,
+                    business_id=business_id,
+                    branch_id=branch_id,
+                    parsed_file=parse_file(_read_file(path)),
                 )
                 description = _describe_document(result.document)
         except ApplicationError as error:

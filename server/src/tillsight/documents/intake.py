@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from tillsight.core.database import acquire_advisory_lock
 from tillsight.core.errors import ConfigurationError
 from tillsight.core.settings import get_settings
+from tillsight.documents.content import DocumentContent
 from tillsight.documents.models import Document
 from tillsight.documents.persistence import (
     build_document_draft,
@@ -21,17 +22,28 @@ from tillsight.documents.readers.pdf import is_pdf
 
 
 @dataclass(frozen=True)
+class ParsedFile:
+    file_content: bytes
+    file_hash: str
+    document_content: DocumentContent
+
+
+@dataclass(frozen=True)
 class ImportResult:
     document: Document
     already_imported: bool
 
 
+def parse_file(file_content: bytes) -> ParsedFile:
+    content = read_document_file(file_content)
+    return ParsedFile(file_content, sha256(file_content).hexdigest(), content)
+
+
 def import_document_file(
-    db: Session, *, business_id: UUID, branch_id: UUID | None, file_content: bytes
+    db: Session, *, business_id: UUID, branch_id: UUID | None, parsed_file: ParsedFile
 ) -> ImportResult:
     """Store the file and its document, unless the business already has an identical file."""
-    content = read_document_file(file_content)
-    file_hash = sha256(file_content).hexdigest()
+    content, file_hash = parsed_file.document_content, parsed_file.file_hash
     acquire_advisory_lock(db, name=f"document-file:{business_id}:{file_hash}")
     document = db.scalar(select(Document).filter_by(business_id=business_id, file_hash=file_hash))
     if document:
@@ -46,7 +58,7 @@ def import_document_file(
     draft.document.file_hash = file_hash
     insert_documents(db, drafts=[draft])
     # Written before the commit, so that no committed document lacks its original.
-    _write_original(draft.document, file_content)
+    _write_original(draft.document, parsed_file.file_content)
     return ImportResult(draft.document, already_imported=False)
 
 

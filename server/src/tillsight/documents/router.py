@@ -1,10 +1,15 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Form, Path, Query, UploadFile
+from fastapi import APIRouter, Depends, Form, Path, Query, UploadFile
 from pydantic import StringConstraints
 
-from tillsight.auth.dependencies import CurrentMember, require_filtered_scope, require_scope
+from tillsight.auth.dependencies import (
+    CurrentMember,
+    DetachedMember,
+    require_filtered_scope,
+    require_scope,
+)
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
@@ -15,7 +20,7 @@ from tillsight.documents import service
 from tillsight.documents.back_office import store_document_record
 from tillsight.documents.checks import find_checks
 from tillsight.documents.enums import DocumentKind, DocumentStatus
-from tillsight.documents.intake import import_document_file
+from tillsight.documents.intake import ParsedFile, import_document_file, parse_file
 from tillsight.documents.records import DocumentBatch, DocumentInput
 from tillsight.documents.responses import build_document_detail, build_document_item
 from tillsight.documents.schemas import (
@@ -25,12 +30,12 @@ from tillsight.documents.schemas import (
     RejectionInput,
     UploadedDocument,
 )
-from tillsight.documents.upload_limit import SizeLimitedRoute
 from tillsight.integration.batches import BatchResponse
 from tillsight.integration.dependencies import BackOfficeBusiness
 from tillsight.integration.records import process_records
 
-router = APIRouter(prefix="/documents", tags=["documents"], route_class=SizeLimitedRoute)
+router = APIRouter(prefix="/documents", tags=["documents"])
+upload_router = APIRouter(prefix="/documents", tags=["documents"])
 back_office_router = APIRouter()
 
 DocumentId = Annotated[UUID, Path(alias="id")]
@@ -74,18 +79,24 @@ def count_pending_documents(
     return PendingDocumentCount(count=service.count_pending_invoices(db, scope=approval_scope))
 
 
-@router.post("/upload")
+def parse_upload(member: DetachedMember, file: UploadFile) -> ParsedFile:
+    member.require_scope(PermissionCode.DOC_UPLOAD)
+    return parse_file(file.file.read())
+
+
+@upload_router.post("/upload")
 def upload_document(
+    member: DetachedMember,
+    # Declared before `db`, so that the file is parsed before a connection is acquired.
+    parsed_file: Annotated[ParsedFile, Depends(parse_upload)],
     db: Database,
-    member: CurrentMember,
-    scope: Annotated[BranchScope, require_scope(PermissionCode.DOC_UPLOAD)],
-    file: UploadFile,
     branch_id: Annotated[UUID | None, Form(alias="branchId")] = None,
 ) -> UploadedDocument:
     """Import a UBL, CII or Factur-X/ZUGFeRD file. An identical file returns its document."""
+    scope = member.require_scope(PermissionCode.DOC_UPLOAD)
     scope.narrow_to_branch(db, branch_id).require_branch(branch_id)
     result = import_document_file(
-        db, business_id=member.business.id, branch_id=branch_id, file_content=file.file.read()
+        db, business_id=member.business.id, branch_id=branch_id, parsed_file=parsed_file
     )
     if not scope.includes_branch(result.document.branch_id):
         raise ConflictError(

@@ -1,24 +1,13 @@
-from collections.abc import Callable
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal
 from uuid import UUID
 
 import anyio
-from fastapi import APIRouter, Depends, Path, Query, Request
-from fastapi.concurrency import run_in_threadpool
-from sqlalchemy.orm import Session
+from fastapi import APIRouter, Path, Query, Request
 
-from tillsight.auth.callers import Member, load_caller
-from tillsight.auth.dependencies import (
-    CurrentMember,
-    access_token_scheme,
-    get_member,
-    require_scope,
-)
+from tillsight.auth.dependencies import CurrentMember, DetachedMember, require_scope
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
-from tillsight.auth.tokens import decode_access_token
-from tillsight.core.database import open_transaction
-from tillsight.core.dependencies import Database
+from tillsight.core.dependencies import Database, run_in_transaction
 from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
 from tillsight.core.schemas import STORABLE_TEXT
 from tillsight.reports import runs
@@ -40,32 +29,8 @@ MIN_POLL_INTERVAL_SECONDS = 0.01
 MAX_POLL_INTERVAL_SECONDS = 0.1
 POLL_BACKOFF_FACTOR = 1.2
 
-ResultT = TypeVar("ResultT")
-
 router = APIRouter(tags=["reports"])
-
-
-async def _run_in_transaction(request: Request, function: Callable[[Session], ResultT]) -> ResultT:
-    """Call `function` in its own transaction, holding a connection slot only meanwhile."""
-
-    def call_function() -> ResultT:
-        with open_transaction() as db:
-            return function(db)
-
-    async with request.app.state.connection_semaphore:
-        return await run_in_threadpool(call_function)
-
-
-async def authenticate_member(
-    request: Request, token: Annotated[str, Depends(access_token_scheme)]
-) -> Member:
-    """Like `CurrentMember`, but without holding a connection until the request ends."""
-    claims = decode_access_token(token)
-    caller = await _run_in_transaction(request, lambda db: load_caller(db, claims=claims))
-    return await get_member(caller)
-
-
-long_poll_router = APIRouter(tags=["reports"], dependencies=[Depends(authenticate_member)])
+long_poll_router = APIRouter(tags=["reports"])
 
 
 @router.get("/reports", dependencies=[require_scope(PermissionCode.REPORT_RUN)])
@@ -93,7 +58,7 @@ def create_report_run(
 @long_poll_router.get("/report-runs/{id}")
 async def get_report_run(
     request: Request,
-    member: Annotated[Member, Depends(authenticate_member)],
+    member: DetachedMember,
     run_id: Annotated[UUID, Path(alias="id")],
     wait_seconds: Annotated[int, Query(alias="waitSeconds", ge=0, le=5)] = 2,
 ) -> ReportRunItem:
@@ -101,7 +66,7 @@ async def get_report_run(
     deadline = anyio.current_time() + wait_seconds
     interval = MIN_POLL_INTERVAL_SECONDS
     while True:
-        run = await _run_in_transaction(
+        run = await run_in_transaction(
             request, lambda db: runs.get_run(db, member=member, run_id=run_id)
         )
         if run.status is not ReportRunStatus.QUEUED or anyio.current_time() >= deadline:
