@@ -48,6 +48,14 @@ test('a product report runs for the product that the user picks', async ({ page 
   await expect(getControl(page, 'img', /^Chart\. Turnover: highest €[1-9]/)).toBeVisible();
 });
 
+test('a tap on the heat map shows the figure of that cell', async ({ page }) => {
+  await signInAndOpenReport(page, 'Busiest hours');
+
+  await getControl(page, 'img', /^Chart/).click({ position: { x: 150, y: 40 } });
+
+  await expect(page.getByText(/^Tuesday · \d\d:00 · €/)).toBeVisible();
+});
+
 test('the shared CSV has a line for each day and one for the totals', async ({ page }) => {
   await signInAndOpenReport(page, 'Sales by day');
   const downloadEvent = page.waitForEvent('download');

@@ -28,6 +28,15 @@ export function formatDateRange({ from, to }: DateRange, today: IsoDate): string
   return `${start.format('D MMM YYYY')} – ${end.format('D MMM YYYY')}`;
 }
 
+/** Like `formatDateRange`, but a range under a year that ends this year is "28 Dec – 3 Jan". */
+export function formatShortDateRange(range: DateRange, today: IsoDate): string {
+  const [start, end] = [moment.utc(range.from), moment.utc(range.to)];
+  const crossesNewYear = !start.isSame(end, 'year') && end.isSame(moment.utc(today), 'year');
+  return crossesNewYear && end.diff(start, 'year') === 0
+    ? `${start.format('D MMM')} – ${end.format('D MMM')}`
+    : formatDateRange(range, today);
+}
+
 export function formatMonth(date: IsoDate): string {
   return moment.utc(date).format('MMMM YYYY');
 }

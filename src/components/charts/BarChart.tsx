@@ -15,7 +15,7 @@ import { spacing } from '../../theme/metrics';
 const BAR_WIDTH_RATIO = 0.72;
 const MAX_BAR_WIDTH = 44;
 
-export interface ChartBar {
+interface ChartBar {
   label: string;
   value: number;
   accessibilityLabel: string;

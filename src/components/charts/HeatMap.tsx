@@ -18,7 +18,7 @@ const MIN_OPACITY = 0.12;
 const LEGEND_OPACITIES = [MIN_OPACITY, 0.34, 0.56, 0.78, 1];
 const LABEL_PROPS = { variant: 'micro', color: 'textSecondary', allowFontScaling: false } as const;
 
-export interface HeatMapCell {
+interface HeatMapCell {
   rowIndex: number;
   columnIndex: number;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from './Chip';
 import { DateRangeForm } from './DateRangeForm';
 import { type DatePreset, resolveDateRange } from '../../domain/datePresets';
-import { formatDateRange } from '../../domain/dates';
+import { formatDateRange, formatShortDateRange } from '../../domain/dates';
 import type { DateRange, IsoDate } from '../../domain/periods';
 import { useToday } from '../../hooks/useClock';
 import { CalendarIcon } from '../../theme/icons';
@@ -22,7 +22,7 @@ interface DateRangeFilterProps<Preset> {
 function formatPresetRange(option: PresetOption | 'custom', today: IsoDate): string | undefined {
   return option === 'custom' || option === 'anyDate'
     ? undefined
-    : formatDateRange(resolveDateRange(option, today), today);
+    : formatShortDateRange(resolveDateRange(option, today), today);
 }
 
 /** A chip that selects one of `presets` or a custom range. */

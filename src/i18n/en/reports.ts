@@ -24,6 +24,7 @@ export const reports = {
   emptyTitle: 'Nothing to report',
   emptyMessage: 'Nothing matches these filters. Change one above to see more.',
   now: 'Right now',
+  generatedAt: 'Updated {{time}}',
   total: 'Total',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',

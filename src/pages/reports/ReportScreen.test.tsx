@@ -249,6 +249,27 @@ describe('the result', () => {
     ).toEqual(['Sort by Date', 'Sort by Cash', 'Sort by Card']);
   });
 
+  it('has a totals row for each currency', async () => {
+    await openResult({
+      columns: ['Supplier', 'Purchases', 'Currency'],
+      columnTypes: ['text', 'money', 'text'],
+      currencyColumn: 2,
+      rows: [
+        ['Valley Dairy', '10.00', 'EUR'],
+        ['Bay Roasters', '7.00', 'USD'],
+      ],
+      totals: [null, '10.00', 'EUR'],
+      otherCurrencyTotals: [[null, '7.00', 'USD']],
+      kpiColumns: [],
+      chart: null,
+    });
+
+    expect(listRowLabels().slice(2)).toEqual([
+      'Total, Purchases €10.00, Currency EUR',
+      'Total, Purchases $7.00, Currency USD',
+    ]);
+  });
+
   it('says that it is cut', async () => {
     await openResult({ isCut: true, rowCount: 7200 });
 

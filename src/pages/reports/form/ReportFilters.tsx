@@ -1,6 +1,5 @@
 import partition from 'lodash/partition';
 import { type PropsWithChildren, type ReactElement, use } from 'react';
-import { ScrollView, View } from 'react-native';
 
 import { PickerChip } from './PickerControls';
 import { isPickerParam, type ReportForm, type ReportFormOptions } from './useReportForm';
@@ -27,21 +26,6 @@ const DATE_PRESETS: DatePreset[] = [
   'lastYear',
 ];
 
-/** Keeps the chips on one line, which leaves a small phone's height to the result. */
-function ScrollingFilterBar({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <FilterBar>{children}</FilterBar>
-      </ScrollView>
-    </View>
-  );
-}
-
 /** Gives the chips a background, because the detail pane has the same color as they do. */
 function PaneFilterBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
@@ -58,7 +42,7 @@ export function ReportFilters({
   onScopeChange,
   form,
 }: ReportFormOptions & { form: ReportForm }): ReactElement {
-  const Bar = use(DetailPaneContext) ? PaneFilterBar : ScrollingFilterBar;
+  const Bar = use(DetailPaneContext) ? PaneFilterBar : FilterBar;
   const [pickerParams, choiceParams] = partition(report.params, isPickerParam);
   return (
     <Bar>

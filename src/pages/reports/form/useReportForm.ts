@@ -10,7 +10,7 @@ import type {
   SearchReportOptionsApiArg,
 } from '../../../api/generated';
 import { type DateSelection, resolveDateRange } from '../../../domain/datePresets';
-import { formatDateRange } from '../../../domain/dates';
+import { formatShortDateRange } from '../../../domain/dates';
 import { useBranches } from '../../../hooks/useBranches';
 import { useToday } from '../../../hooks/useClock';
 
@@ -24,7 +24,7 @@ export const DEFAULT_SCOPE: ReportScope = { dates: 'last30Days', branchId: null 
 
 export type PickerParam = ParamDef & { type: SearchReportOptionsApiArg['paramType'] };
 
-export interface ParameterSelection {
+interface ParameterSelection {
   value: string;
   /** The name of a picked product or customer. */
   label?: string;
@@ -65,7 +65,7 @@ export function useReportForm({ report, scope }: ReportFormOptions): ReportForm 
       .filter(isPickerParam)
       .find(({ name, required }) => required && !selections[name]),
     scopeLabel: compact([
-      report.hasDateRange ? formatDateRange(dateRange, today) : t('reports.now'),
+      report.hasDateRange ? formatShortDateRange(dateRange, today) : t('reports.now'),
       report.hasBranchFilter && (branch?.name ?? t('common.allBranches')),
     ]).join(' · '),
     runInput: {

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CellFormatter } from './cellFormat';
@@ -9,8 +10,9 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { Divider } from '../../../components/Divider';
-import { Column } from '../../../components/layout/Stack';
+import { Column, Row } from '../../../components/layout/Stack';
 import { type Stat, StatRow } from '../../../components/StatRow';
+import { useFormatters } from '../../../hooks/useFormatters';
 
 // One figure would leave most of the row empty, and three amounts do not fit on a phone.
 const SIDE_BY_SIDE_COUNT = 2;
@@ -36,6 +38,8 @@ function listSubtotalKpis({ rows, subtotalRows }: ReportResult, formatCell: Cell
 }
 
 export function KpiCard({ result }: { result: ReportResult }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatRecentTime } = useFormatters();
   const formatCell = useCellFormatter(result);
   const listKpis = result.totals ? listTotalKpis : listSubtotalKpis;
   const [mainKpi, ...otherKpis] = listKpis(result, formatCell);
@@ -45,9 +49,14 @@ export function KpiCard({ result }: { result: ReportResult }): ReactElement | nu
   return (
     <Card>
       <View accessible aria-label={`${mainKpi.label}: ${mainKpi.value}`}>
-        <AppText variant="secondary" color="textSecondary">
-          {mainKpi.label}
-        </AppText>
+        <Row isSpread wraps>
+          <AppText variant="secondary" color="textSecondary">
+            {mainKpi.label}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('reports.generatedAt', { time: formatRecentTime(result.generatedAt) })}
+          </AppText>
+        </Row>
         <AppText variant="amount" fitsOneLine>
           {mainKpi.value}
         </AppText>

@@ -9,8 +9,7 @@ const { useQuery, useQueryState } = reportsApi.endpoints.runReport;
 export function useReportRun(args: CreateReportRunApiArg): QueryView<ReportResult> | null {
   const hasResult = useQueryState(args).currentData !== undefined;
   const skip = useIsOffline() && !hasResult;
-  // Closing the share sheet counts as a focus event, which must not change the shared figures.
-  const query = useQuery(args, { skip, refetchOnFocus: false });
+  const query = useQuery(args, { skip });
   // The error of the previous attempt stays set during a retry.
   const error = query.isFetching ? undefined : query.error;
   return skip ? null : buildQueryView({ ...query, error }, null);

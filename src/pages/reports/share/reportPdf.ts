@@ -48,6 +48,7 @@ function buildStyleSheet({ isLandscape }: PdfLayout): string {
     th { border-bottom: 1px solid ${textPrimary}; vertical-align: bottom; }
     td { border-top: 1px solid ${outline}; vertical-align: top; }
     .numeric { text-align: right; font-variant-numeric: tabular-nums; }
+    .numeric + :not(.numeric) { padding-right: 0; padding-left: ${2 * CELL_PADDING.horizontal}px; }
     td.numeric { white-space: nowrap; }
     .subtotal td, .total td { border-top-color: ${textPrimary}; font-weight: bold; }
     footer { display: flex; justify-content: space-between; margin-top: 14px; }`;
