@@ -18,13 +18,12 @@ from sqlalchemy.orm import Session
 from dev.seed.businesses import DemoBusiness
 from dev.seed.deliveries import EXTERNAL_ID_PREFIX
 from dev.seed.history import list_unseeded_dates
-from tillsight.auth.scope import BranchScope
 from tillsight.core.bulk_insert import copy_rows
 from tillsight.core.models import generate_id
 from tillsight.core.money import ZERO
-from tillsight.inventory.models import StockMovement, StockMovementType
-from tillsight.inventory.stock_levels import select_stock_levels
+from tillsight.inventory.models import StockLevel, StockMovement, StockMovementType
 from tillsight.products.models import Product
+from tillsight.rollups.service import rebuild_stock_levels
 from tillsight.sales.models import ReceiptLine
 
 # Products of other categories are made to order, and stay uncounted.
@@ -54,7 +53,7 @@ def seed_inventory(db: Session, demo: DemoBusiness, *, history_days: int) -> Non
     )
     levels = {
         (row.branch_id, row.product_id): row.on_hand
-        for row in db.execute(select(select_stock_levels(BranchScope(business))))
+        for row in db.scalars(select(StockLevel).filter_by(business_id=business.id))
     }
     rows = []
     for index, ((branch_id, product), sales) in enumerate(_load_daily_sales(db, demo).items()):
@@ -80,6 +79,7 @@ def seed_inventory(db: Session, demo: DemoBusiness, *, history_days: int) -> Non
                 }
             )
     copy_rows(db, model=StockMovement, rows=rows)
+    rebuild_stock_levels(db, business_id=business.id)
 
 
 def _load_daily_sales(

@@ -9,11 +9,9 @@ from dev.seed.expenses import seed_expenses
 from dev.seed.inventory import seed_inventory
 from tests.support.products import build_product, send_products
 from tests.support.reports import build_product_sale
-from tillsight.auth.scope import BranchScope
 from tillsight.core.database import open_transaction
 from tillsight.expenses.models import Expense
-from tillsight.inventory.models import StockMovement
-from tillsight.inventory.stock_levels import select_stock_levels
+from tillsight.inventory.models import StockLevel, StockMovement
 
 
 @pytest.fixture
@@ -63,5 +61,5 @@ def test_later_run_restocks_what_was_sold_meanwhile(run_seed, business):
 
     run_seed(range(11, 31), today=30)
 
-    (on_hand,) = fetch_values(select_stock_levels(BranchScope(business)).c.on_hand)
+    (on_hand,) = fetch_values(StockLevel.on_hand)
     assert 0 < on_hand < 130

@@ -47,3 +47,16 @@ class StockMovement(Base):
     # Before tax, at the time of the movement. NULL when unknown.
     unit_cost: Mapped[Decimal | None]
     reason: Mapped[str | None]
+
+
+class StockLevel(Base):
+    """A rollup with one row per counted product and branch. `stock_levels.py` defines it."""
+
+    __tablename__ = "stock_levels"
+
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
+    branch_id: Mapped[UUID] = mapped_column(primary_key=True)
+    business_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
+    counted_at: Mapped[datetime]
+    count_date: Mapped[date]
+    on_hand: Mapped[Decimal]

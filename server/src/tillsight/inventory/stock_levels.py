@@ -1,106 +1,112 @@
-"""Stock on hand: the last count, plus movements since, less quantities sold since."""
+"""Stock on hand: the last count, plus movements since, less quantities sold since.
 
-from decimal import Decimal
+These statements define `stock_levels`. `rollups/service.py` runs them under the rollup lock.
+"""
 
-from sqlalchemy import CTE, ColumnElement, Date, DateTime, Subquery, cast, func, select
-from sqlalchemy.dialects.postgresql import distinct_on
+from collections.abc import Collection
+from typing import NamedTuple
+from uuid import UUID
 
-from tillsight.auth.scope import BranchScope
-from tillsight.inventory.models import StockMovement, StockMovementType
-from tillsight.rollups.models import MonthlyProductSales
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    SQLColumnExpression,
+    and_,
+    func,
+    or_,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import Insert, distinct_on, insert
+
+from tillsight.core.sql import AnySelect
+from tillsight.inventory.models import StockLevel, StockMovement, StockMovementType
 from tillsight.sales.models import Receipt, ReceiptLine
 
+KEY_NAMES = ("product_id", "branch_id", "business_id")
 
-def select_stock_levels(scope: BranchScope) -> CTE:
-    """Select `branch_id`, `product_id`, `count_date` and `on_hand` of each counted product."""
-    counts = _select_last_counts(scope)
-    later_months = _select_sales_after_count_month(scope, counts)
-    on_hand = (
-        counts.c.quantity
-        + _sum_later_movements(counts)
-        - _sum_sales_in_count_month(counts)
-        - func.coalesce(later_months.c.quantity, 0)
-    )
-    return (
+
+class StockKey(NamedTuple):
+    product_id: UUID
+    branch_id: UUID
+
+
+def build_key_filter(
+    model: type[StockLevel | StockMovement], business_id: UUID, keys: Collection[StockKey] | None
+) -> ColumnElement[bool]:
+    """Select the rows of `keys`. None means all rows of the business."""
+    business_filter = model.business_id == business_id
+    if keys is None:
+        return business_filter
+    return and_(business_filter, tuple_(model.product_id, model.branch_id).in_(keys))
+
+
+def select_calculated_levels(
+    business_id: UUID, keys: Collection[StockKey] | None = None
+) -> AnySelect:
+    """Select the columns of `stock_levels` from movements and receipt lines."""
+    group_keys = (StockMovement.product_id, StockMovement.branch_id)
+    counts = (
         select(
-            counts.c.branch_id,
-            counts.c.product_id,
-            counts.c.business_date.label("count_date"),
-            on_hand.label("on_hand"),
-        )
-        .outerjoin_from(counts, later_months, later_months.c.count_id == counts.c.id)
-        .cte("stock_levels")
-        # Inlining would repeat the correlated subqueries for each reference to `on_hand`.
-        .prefix_with("MATERIALIZED")
-    )
-
-
-def _select_last_counts(scope: BranchScope) -> CTE:
-    keys = (StockMovement.product_id, StockMovement.branch_id)
-    return (
-        select(
-            *keys,
-            StockMovement.id,
-            StockMovement.at,
-            StockMovement.business_date,
-            StockMovement.quantity,
+            *group_keys,
+            StockMovement.business_id,
+            StockMovement.at.label("counted_at"),
+            StockMovement.business_date.label("count_date"),
+            StockMovement.quantity.label("on_hand"),
         )
         .where(
-            scope.build_filter(StockMovement.business_id, StockMovement.branch_id),
+            build_key_filter(StockMovement, business_id, keys),
             StockMovement.type == StockMovementType.COUNT,
         )
-        .ext(distinct_on(*keys))
-        .order_by(*(column.desc() for column in (*keys, StockMovement.at, StockMovement.id)))
-        .cte("last_counts")
-    )
-
-
-def _sum_later_movements(counts: CTE) -> ColumnElement[Decimal]:
-    return (
-        select(func.coalesce(func.sum(StockMovement.quantity), 0))
-        .where(
-            StockMovement.product_id == counts.c.product_id,
-            StockMovement.branch_id == counts.c.branch_id,
-            StockMovement.at > counts.c.at,
-        )
-        .scalar_subquery()
-    )
-
-
-def _sum_sales_in_count_month(counts: CTE) -> ColumnElement[Decimal]:
-    """Sum lines from the count to its month's end. Only the count's day needs receipt times."""
-    sold_quantity = select(func.coalesce(func.sum(ReceiptLine.quantity), 0)).where(
-        ReceiptLine.product_id == counts.c.product_id,
-        ReceiptLine.branch_id == counts.c.branch_id,
-        ReceiptLine.is_counted,
-    )
-    closed_at = select(Receipt.closed_at).where(Receipt.id == ReceiptLine.receipt_id)
-    on_count_date = sold_quantity.where(
-        ReceiptLine.business_date == counts.c.business_date,
-        closed_at.scalar_subquery() > counts.c.at,
-    )
-    count_month = func.date_trunc("month", cast(counts.c.business_date, DateTime))
-    on_later_dates = sold_quantity.where(
-        ReceiptLine.business_date > counts.c.business_date,
-        ReceiptLine.business_date < cast(count_month + func.make_interval(0, 1), Date),
-    )
-    return on_count_date.scalar_subquery() + on_later_dates.scalar_subquery()
-
-
-def _select_sales_after_count_month(scope: BranchScope, counts: CTE) -> Subquery:
-    earliest_count_date = select(func.min(counts.c.business_date)).correlate(None).scalar_subquery()
-    return (
-        select(
-            counts.c.id.label("count_id"), func.sum(MonthlyProductSales.quantity).label("quantity")
-        )
-        .where(
-            scope.build_filter(MonthlyProductSales.business_id, MonthlyProductSales.branch_id),
-            # Implied by the last condition, but it bounds the index scan.
-            MonthlyProductSales.month > earliest_count_date,
-            MonthlyProductSales.branch_id == counts.c.branch_id,
-            MonthlyProductSales.product_id == counts.c.product_id,
-            MonthlyProductSales.month > counts.c.business_date,
-        )
-        .group_by(counts.c.id)
+        .ext(distinct_on(*group_keys))
+        .order_by(*(column.desc() for column in (*group_keys, StockMovement.at, StockMovement.id)))
         .subquery()
+    )
+    moved_quantity = select(func.coalesce(func.sum(StockMovement.quantity), 0)).where(
+        StockMovement.product_id == counts.c.product_id,
+        StockMovement.branch_id == counts.c.branch_id,
+        StockMovement.at > counts.c.counted_at,
+    )
+    sold_quantity = select(func.coalesce(func.sum(ReceiptLine.quantity), 0)).where(
+        _build_later_line_filter(counts), ReceiptLine.is_counted
+    )
+    on_hand = counts.c.on_hand + moved_quantity.scalar_subquery() - sold_quantity.scalar_subquery()
+    return select(*_list_count_columns(counts), on_hand.label("on_hand"))
+
+
+def build_sales_deduction(
+    line_filter: ColumnElement[bool], *, sign: SQLColumnExpression[int]
+) -> Insert:
+    """Return the statement that subtracts `sign` times each selected line from its stock level."""
+    levels = StockLevel.__table__
+    keys = [levels.c[name] for name in KEY_NAMES]
+    change = -func.sum(ReceiptLine.quantity * sign)
+    changes = (
+        select(*_list_count_columns(levels), change.label("on_hand"))
+        .where(line_filter, _build_later_line_filter(levels))
+        .group_by(*keys)
+        .order_by(*keys)
+    )
+    # Every row conflicts. Unlike UPDATE, an upsert acquires its row locks in the selected order.
+    statement = insert(StockLevel).from_select(changes.selected_columns.keys(), changes)
+    return statement.on_conflict_do_update(
+        index_elements=KEY_NAMES, set_={"on_hand": StockLevel.on_hand + statement.excluded.on_hand}
+    )
+
+
+def _list_count_columns(levels: FromClause) -> list[ColumnElement[object]]:
+    return [levels.c[name] for name in (*KEY_NAMES, "counted_at", "count_date")]
+
+
+def _build_later_line_filter(levels: FromClause) -> ColumnElement[bool]:
+    """Select the lines sold after each count. Only the count's day needs receipt times."""
+    closed_at = select(Receipt.closed_at).where(Receipt.id == ReceiptLine.receipt_id)
+    return and_(
+        ReceiptLine.product_id == levels.c.product_id,
+        ReceiptLine.branch_id == levels.c.branch_id,
+        ReceiptLine.business_date >= levels.c.count_date,
+        or_(
+            ReceiptLine.business_date > levels.c.count_date,
+            closed_at.scalar_subquery() > levels.c.counted_at,
+        ),
     )

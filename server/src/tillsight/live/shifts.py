@@ -1,5 +1,5 @@
 from pydantic.alias_generators import to_camel
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 from sqlalchemy.sql.selectable import LateralFromClause
 
@@ -48,7 +48,9 @@ def _is_outdated(record: ShiftInput, stored: Shift) -> bool:
     return stored.closed_at is not None and record.closed_at is None
 
 
-def build_shift_totals(business: Business) -> LateralFromClause:
+def build_shift_totals(
+    business: Business, *receipt_filters: ColumnElement[bool]
+) -> LateralFromClause:
     """Return a lateral subquery with the sales figures of each `Shift` row of the outer query."""
     cash = sum_amount(Receipt.cash_amount, business)
     expected_cash = Shift.opening_float + cash + sum_amount(Receipt.cash_tip_amount, business)
@@ -67,6 +69,7 @@ def build_shift_totals(business: Business) -> LateralFromClause:
             Receipt.status == ReceiptStatus.CLOSED,
             Receipt.closed_at >= Shift.opened_at,
             Receipt.closed_at < func.coalesce(Shift.closed_at, MAX_TIMESTAMP),
+            *receipt_filters,
         )
         .correlate(Shift)
         .lateral("shift_totals")

@@ -1,6 +1,6 @@
 """Conversion of query values to the JSON cells of a result."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from datetime import UTC
 from decimal import Decimal
 from typing import Any
@@ -31,19 +31,25 @@ def _format_cell(column: Column, row: Row, sums: Row, minor_unit: Decimal) -> Ce
     value: Any = column.formula(row, sums) if column.formula else row[column.key]
     if value is None:
         return None
-    match column.type:
-        case ColumnType.MONEY:
-            return f"{round_half_up(Decimal(value), minor_unit):f}"
-        case ColumnType.INTEGER | ColumnType.DURATION:
-            return int(round_half_up(Decimal(value), Decimal(1)))
-        case ColumnType.QUANTITY:
-            return f"{Decimal(value).normalize():f}"
-        case ColumnType.PERCENT:
-            return f"{value:f}"
-        case ColumnType.UNIT_PRICE:
-            rounded_price = round_half_up(value, minor_unit)
-            return f"{rounded_price if rounded_price == value else value.normalize():f}"
-        case ColumnType.DATETIME:
-            return f"{value.astimezone(UTC):%Y-%m-%dT%H:%M:%SZ}"
-        case _:
-            return str(value)
+    format_value = FORMATTERS.get(column.type)
+    return format_value(value, minor_unit) if format_value else str(value)
+
+
+def _format_integer(value: Decimal | int, _: Decimal) -> int:
+    return int(round_half_up(Decimal(value), Decimal(1)))
+
+
+def _format_unit_price(price: Decimal, minor_unit: Decimal) -> str:
+    rounded_price = round_half_up(price, minor_unit)
+    return f"{rounded_price if rounded_price == price else price.normalize():f}"
+
+
+FORMATTERS: dict[ColumnType, Callable[[Any, Decimal], Cell]] = {
+    ColumnType.MONEY: lambda value, minor_unit: f"{round_half_up(Decimal(value), minor_unit):f}",
+    ColumnType.INTEGER: _format_integer,
+    ColumnType.DURATION: _format_integer,
+    ColumnType.QUANTITY: lambda value, _: f"{Decimal(value).normalize():f}",
+    ColumnType.PERCENT: lambda value, _: f"{value:f}",
+    ColumnType.UNIT_PRICE: _format_unit_price,
+    ColumnType.DATETIME: lambda value, _: f"{value.astimezone(UTC):%Y-%m-%dT%H:%M:%SZ}",
+}

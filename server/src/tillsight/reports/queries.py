@@ -15,6 +15,7 @@ from sqlalchemy import (
     Label,
     Numeric,
     SQLColumnExpression,
+    Subquery,
     and_,
     func,
     select,
@@ -27,8 +28,8 @@ from tillsight.businesses.service import list_branches
 from tillsight.core.sql import AnySelect, truncate_date
 from tillsight.documents.models import Document
 from tillsight.reports.definitions import ROW_LIMIT, ReportContext, ReportData, Row
-from tillsight.rollups.models import DailySales, ReceiptRollupRow
-from tillsight.rollups.queries import build_sales_sums
+from tillsight.rollups.models import DailySales, HourlySales
+from tillsight.rollups.queries import build_sales_sums, select_till_sales
 from tillsight.sales.enums import ReceiptStatus, ReceiptType
 from tillsight.sales.models import Receipt
 
@@ -37,15 +38,18 @@ IS_SALE = Receipt.type == ReceiptType.SALE
 
 
 def fetch_rows(context: ReportContext, statement: AnySelect) -> list[Row]:
-    return [dict(row) for row in context.db.execute(statement).mappings()]
+    result = context.db.execute(statement)
+    keys = list(result.keys())
+    return [dict(zip(keys, row, strict=True)) for row in result.all()]
 
 
 def fetch_data(context: ReportContext, statement: AnySelect) -> ReportData:
     """Fetch up to ROW_LIMIT rows. Window functions sum each numeric column over all rows."""
     window_sums = {
-        key: func.coalesce(func.sum(column).over(), 0).label(f"sum_of_{key}")
-        for key, column in statement.selected_columns.items()
-        if isinstance(column.type, Integer | Numeric)
+        key: func.coalesce(func.sum(statement.selected_columns[key]).over(), 0).label(
+            f"sum_of_{key}"
+        )
+        for key in _list_numeric_keys(statement)
     }
     row_count = func.count().over().label("row_count")
     rows = fetch_rows(
@@ -55,6 +59,23 @@ def fetch_data(context: ReportContext, statement: AnySelect) -> ReportData:
         return ReportData(rows)
     sums = {key: rows[0][window_sum.name] for key, window_sum in window_sums.items()}
     return ReportData(rows, sums=sums, omitted_row_count=rows[0]["row_count"] - len(rows))
+
+
+def fetch_long_list(context: ReportContext, statement: AnySelect) -> ReportData:
+    """Like `fetch_data`, for ungrouped rows. A second query sums them without sorting them."""
+    rows = fetch_rows(context, statement.limit(ROW_LIMIT))
+    all_rows = statement.order_by(None).subquery()
+    sum_columns = [
+        func.coalesce(func.sum(all_rows.c[key]), 0).label(key)
+        for key in _list_numeric_keys(statement)
+    ]
+    [sums] = fetch_rows(context, select(func.count().label("row_count"), *sum_columns))
+    return ReportData(rows, sums=sums, omitted_row_count=sums["row_count"] - len(rows))
+
+
+def _list_numeric_keys(statement: AnySelect) -> list[str]:
+    columns = statement.selected_columns.items()
+    return [key for key, column in columns if isinstance(column.type, Integer | Numeric)]
 
 
 def load_branch_names(context: ReportContext) -> dict[UUID, str]:
@@ -117,7 +138,7 @@ def select_sales_totals(
     context: ReportContext,
     *keys: SQLColumnExpression[Any],
     extra_figures: Sequence[str] = (),
-    model: type[ReceiptRollupRow] = DailySales,
+    model: type[DailySales | HourlySales] = DailySales,
 ) -> AnySelect:
     """Select the Dashboard's turnover, receipt count and `extra_figures`, grouped by `keys`."""
     names = {"turnover", "receipt_count", *extra_figures}
@@ -130,6 +151,17 @@ def select_sales_totals(
         )
         .group_by(*keys)
     )
+
+
+def select_till_totals(context: ReportContext, *key_names: str) -> Subquery:
+    """Select turnover, receipt count and tips, grouped by columns of `monthly_till_sales`."""
+    measure_names = ("turnover", "receipt_count", "tip_amount")
+    sales = select_till_sales(
+        context.scope, context.date_range, column_names=[*key_names, *measure_names]
+    )
+    keys = [sales.c[name] for name in key_names]
+    sums = [func.sum(sales.c[name]).label(name) for name in measure_names]
+    return select(*keys, *sums).group_by(*keys).subquery()
 
 
 def select_receipt_totals(*keys: SQLColumnExpression[Any]) -> AnySelect:

@@ -1,9 +1,11 @@
 """The worker's side of a report run."""
 
+import gc
 import logging
 from datetime import timedelta
 from uuid import UUID
 
+from celery.signals import worker_init
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
@@ -23,6 +25,12 @@ logger = logging.getLogger(__name__)
 EXECUTION_TIMEOUT = timedelta(seconds=40)
 RESULT_LIFETIME = timedelta(hours=1)
 QUERY_SETTINGS = {"statement_timeout": f"{EXECUTION_TIMEOUT.seconds}s", "work_mem": "64MB"}
+
+
+@worker_init.connect
+def freeze_loaded_modules(**_: object) -> None:
+    """A large result causes a full garbage collection, which would traverse every module."""
+    gc.freeze()
 
 
 def update_queued_run(db: Session, run_id: UUID, **values: object) -> ReportRun | None:

@@ -23,15 +23,17 @@ from tillsight.rollups.models import (
     DailySales,
     HourlySales,
     MonthlyProductSales,
+    MonthlyTillSales,
     RollupRow,
 )
 from tillsight.sales.enums import LineStatus, ReceiptStatus, ReceiptType
 from tillsight.sales.models import Receipt, ReceiptLine
 
 
-@dataclass(frozen=True, kw_only=True)
+@dataclass(frozen=True, kw_only=True, eq=False)
 class RollupDefinition:
     model: type[RollupRow]
+    source_model: type[Receipt | ReceiptLine]
     keys: dict[str, SQLColumnExpression[Any]]
     measures: dict[str, SQLColumnExpression[Any]]
     """Each source row's contribution to a summed column."""
@@ -53,6 +55,7 @@ _period = func.unnest(array([period.value for period in Period]), type_=Text).co
 
 HOURLY_SALES = RollupDefinition(
     model=HourlySales,
+    source_model=Receipt,
     keys={
         "business_id": Receipt.business_id,
         "business_date": Receipt.business_date,
@@ -85,8 +88,23 @@ DAILY_SALES = replace(
     is_empty=DailySales.receipt_count + DailySales.refund_count == 0,
 )
 
+MONTHLY_TILL_SALES = replace(
+    HOURLY_SALES,
+    model=MonthlyTillSales,
+    keys={
+        "business_id": Receipt.business_id,
+        "month": truncate_date(Period.MONTH.value, Receipt.business_date),
+        "branch_id": Receipt.branch_id,
+        "till_id": Receipt.till_id,
+        "staff_id": Receipt.staff_id,
+        "service_type": Receipt.service_type,
+    },
+    is_empty=MonthlyTillSales.receipt_count + MonthlyTillSales.refund_count == 0,
+)
+
 MONTHLY_PRODUCT_SALES = RollupDefinition(
     model=MonthlyProductSales,
+    source_model=ReceiptLine,
     keys={
         "business_id": ReceiptLine.business_id,
         "month": truncate_date(Period.MONTH.value, ReceiptLine.business_date),
@@ -125,4 +143,10 @@ BUSINESS_PRODUCT_SALES = replace(
 )
 
 # In update order. The rows that all branches share are last, so their locks are held the shortest.
-ROLLUPS = (HOURLY_SALES, DAILY_SALES, MONTHLY_PRODUCT_SALES, BUSINESS_PRODUCT_SALES)
+ROLLUPS = (
+    HOURLY_SALES,
+    DAILY_SALES,
+    MONTHLY_TILL_SALES,
+    MONTHLY_PRODUCT_SALES,
+    BUSINESS_PRODUCT_SALES,
+)

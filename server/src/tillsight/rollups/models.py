@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tillsight.businesses.periods import Period
 from tillsight.core.models import Base
+from tillsight.sales.enums import ServiceType
 
 
 class RollupRow(Base):
@@ -25,7 +26,6 @@ class ReceiptRollupRow(RollupRow):
     __abstract__ = True
 
     branch_id: Mapped[UUID]
-    business_date: Mapped[date]
     receipt_count: Mapped[int]
     refund_count: Mapped[int]
     # Positive. `turnover` is already net of it.
@@ -59,12 +59,37 @@ class HourlySales(ReceiptRollupRow):
         ),
     )
 
+    business_date: Mapped[date]
     hour: Mapped[int | None] = mapped_column(SmallInteger)
 
 
 class DailySales(ReceiptRollupRow):
     __tablename__ = "daily_sales"
     __table_args__ = (UniqueConstraint("business_id", "business_date", "branch_id"),)
+
+    business_date: Mapped[date]
+
+
+class MonthlyTillSales(ReceiptRollupRow):
+    __tablename__ = "monthly_till_sales"
+    __table_args__ = (
+        UniqueConstraint(
+            "business_id",
+            "month",
+            "branch_id",
+            "till_id",
+            "staff_id",
+            "service_type",
+            name="uq_monthly_till_sales_key",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+
+    # The first day of the month.
+    month: Mapped[date]
+    till_id: Mapped[UUID | None]
+    staff_id: Mapped[UUID | None]
+    service_type: Mapped[ServiceType]
 
 
 class MonthlyProductSales(LineRollupRow):

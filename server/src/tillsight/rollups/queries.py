@@ -25,9 +25,18 @@ from tillsight.businesses.periods import (
     split_by_whole_months,
 )
 from tillsight.core.sql import AnySelect, build_any_filter
-from tillsight.rollups.definitions import MONTHLY_PRODUCT_SALES
-from tillsight.rollups.models import BusinessProductSales, MonthlyProductSales, ReceiptRollupRow
-from tillsight.sales.models import ReceiptLine
+from tillsight.rollups.definitions import (
+    MONTHLY_PRODUCT_SALES,
+    MONTHLY_TILL_SALES,
+    RollupDefinition,
+)
+from tillsight.rollups.models import (
+    BusinessProductSales,
+    DailySales,
+    HourlySales,
+    ReceiptRollupRow,
+)
+from tillsight.sales.models import Receipt, ReceiptLine
 
 
 def sum_amount(amount: SQLColumnExpression[Decimal], business: Business) -> ColumnElement[Decimal]:
@@ -56,7 +65,9 @@ def build_sales_sums(model: type[ReceiptRollupRow]) -> list[Label[Any]]:
 
 
 def build_dates_filter(
-    model: type[ReceiptRollupRow | ReceiptLine], scope: BranchScope, dates: Collection[date]
+    model: type[HourlySales | DailySales | Receipt | ReceiptLine],
+    scope: BranchScope,
+    dates: Collection[date],
 ) -> ColumnElement[bool]:
     """Unlike BETWEEN, a list of `dates` lets the index scan skip the entries of other branches."""
     return and_(
@@ -65,62 +76,57 @@ def build_dates_filter(
     )
 
 
+def select_till_sales(
+    scope: BranchScope, date_range: DateRange, *, column_names: Sequence[str]
+) -> Subquery:
+    """Return ungrouped rows with `column_names` of `monthly_till_sales` for any date range."""
+    return _select_monthly_rollup(MONTHLY_TILL_SALES, scope, date_range, column_names)
+
+
 def select_product_sales(
     scope: BranchScope, date_range: DateRange, *, column_names: Sequence[str]
 ) -> Subquery:
     """Return ungrouped rows with `column_names` of `monthly_product_sales` for any date range."""
-    whole_months, partial_months = split_by_whole_months(date_range)
-    if scope.branch_ids is None and "branch_id" not in column_names:
-        select_days, select_months = _select_business_days, _select_business_months
-    else:
-        select_days, select_months = _select_branch_days, _select_branch_months
-    selects = [select_days(scope, days, column_names) for days in partial_months]
-    if whole_months:
-        selects.append(select_months(scope, whole_months, column_names))
+    if scope.branch_ids is not None or "branch_id" in column_names:
+        return _select_monthly_rollup(MONTHLY_PRODUCT_SALES, scope, date_range, column_names)
+    selects = (
+        select(*(getattr(BusinessProductSales, name) for name in column_names)).where(
+            BusinessProductSales.business_id == scope.business.id,
+            BusinessProductSales.period == period,
+            BusinessProductSales.start_date.between(days.start, days.end),
+        )
+        for period, days in _split_into_periods(date_range)
+    )
     return union_all(*selects).subquery()
 
 
-def _select_branch_days(
-    scope: BranchScope, days: DateRange, column_names: Sequence[str]
-) -> AnySelect:
-    expressions = MONTHLY_PRODUCT_SALES.keys | MONTHLY_PRODUCT_SALES.measures
-    return select(*(expressions[name].label(name) for name in column_names)).where(
-        build_dates_filter(ReceiptLine, scope, days.list_dates()),
-        MONTHLY_PRODUCT_SALES.is_counted,
-    )
+def _split_into_periods(date_range: DateRange) -> list[tuple[Period, DateRange]]:
+    """Split `date_range` into ranges that each consist of whole periods of one length."""
+    if date_range == calculate_period_range(Period.WEEK, date_range.start):
+        return [(Period.WEEK, date_range)]
+    whole_months, partial_months = split_by_whole_months(date_range)
+    ranges = [(Period.DAY, days) for days in partial_months]
+    return [*ranges, (Period.MONTH, whole_months)] if whole_months else ranges
 
 
-def _select_branch_months(
-    scope: BranchScope, months: DateRange, column_names: Sequence[str]
-) -> AnySelect:
-    return select(*(getattr(MonthlyProductSales, name) for name in column_names)).where(
-        scope.build_filter(MonthlyProductSales.business_id, MonthlyProductSales.branch_id),
-        build_any_filter(
-            MonthlyProductSales.month, [day for day in months.list_dates() if day.day == 1]
-        ),
-    )
-
-
-def _select_business_days(
-    scope: BranchScope, days: DateRange, column_names: Sequence[str]
-) -> AnySelect:
-    is_week = days == calculate_period_range(Period.WEEK, days.start)
-    return _select_business_periods(
-        scope, days, column_names, period=Period.WEEK if is_week else Period.DAY
-    )
-
-
-def _select_business_months(
-    scope: BranchScope, months: DateRange, column_names: Sequence[str]
-) -> AnySelect:
-    return _select_business_periods(scope, months, column_names, period=Period.MONTH)
-
-
-def _select_business_periods(
-    scope: BranchScope, date_range: DateRange, column_names: Sequence[str], *, period: Period
-) -> AnySelect:
-    return select(*(getattr(BusinessProductSales, name) for name in column_names)).where(
-        BusinessProductSales.business_id == scope.business.id,
-        BusinessProductSales.period == period,
-        BusinessProductSales.start_date.between(date_range.start, date_range.end),
-    )
+def _select_monthly_rollup(
+    rollup: RollupDefinition, scope: BranchScope, date_range: DateRange, column_names: Sequence[str]
+) -> Subquery:
+    """Read whole months from `rollup`, and the remaining days from its source table."""
+    expressions = rollup.keys | rollup.measures
+    whole_months, partial_months = split_by_whole_months(date_range)
+    selects: list[AnySelect] = [
+        select(*(expressions[name].label(name) for name in column_names)).where(
+            build_dates_filter(rollup.source_model, scope, days.list_dates()), rollup.is_counted
+        )
+        for days in partial_months
+    ]
+    if whole_months:
+        columns = rollup.model.__table__.columns
+        selects.append(
+            select(*(columns[name] for name in column_names)).where(
+                scope.build_filter(columns.business_id, columns.branch_id),
+                columns.month.in_([day for day in whole_months.list_dates() if day.day == 1]),
+            )
+        )
+    return union_all(*selects).subquery()

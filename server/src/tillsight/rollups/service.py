@@ -1,16 +1,33 @@
 """Incremental updates, rebuilds and consistency checks of the rollups."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, SQLColumnExpression, case, delete, func, select, union_all
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import (
+    ColumnElement,
+    Label,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    case,
+    delete,
+    func,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import Session
 
 from tillsight.core.database import acquire_advisory_lock
+from tillsight.core.models import Base
 from tillsight.core.sql import AnySelect, build_any_filter
-from tillsight.rollups.definitions import ROLLUPS, RollupDefinition
+from tillsight.inventory import stock_levels
+from tillsight.inventory.models import StockLevel
+from tillsight.rollups.definitions import MONTHLY_PRODUCT_SALES, ROLLUPS, RollupDefinition
 
 
 def update_rollups(
@@ -20,16 +37,15 @@ def update_rollups(
     if not added_ids and not removed_ids:
         return
     _lock_rollups(db, business_id=business_id, shared=True)
+    connection = db.connection()
+    parameters = {"receipt_ids": [*added_ids, *removed_ids], "removed_ids": list(removed_ids)}
+    connection.execute(_build_stock_increment(), parameters)
     for rollup in ROLLUPS:
-        sign = case((build_any_filter(rollup.receipt_id, removed_ids), -1), else_=1)
-        deltas = _build_aggregate(rollup, sign=sign).where(
-            build_any_filter(rollup.receipt_id, [*added_ids, *removed_ids]), rollup.is_eligible
-        )
-        upsert = _build_upsert(rollup, deltas)
+        upsert = _build_increment(rollup)
         if not removed_ids:
-            db.execute(upsert)
+            connection.execute(upsert, parameters)
             continue
-        rows = db.execute(upsert.returning(rollup.model.id, rollup.is_empty))
+        rows = connection.execute(upsert.returning(rollup.model.id, rollup.is_empty), parameters)
         empty_row_ids = [row_id for row_id, is_empty in rows if is_empty]
         db.execute(delete(rollup.model).where(build_any_filter(rollup.model.id, empty_row_ids)))
 
@@ -40,15 +56,32 @@ def rebuild_rollups(db: Session, *, business_id: UUID) -> None:
         db.execute(delete(rollup.model).filter_by(business_id=business_id))
         rows = _build_business_aggregate(rollup, business_id=business_id)
         db.execute(_build_upsert(rollup, rows))
+    rebuild_stock_levels(db, business_id=business_id)
+
+
+def rebuild_stock_levels(
+    db: Session, *, business_id: UUID, keys: Collection[stock_levels.StockKey] | None = None
+) -> None:
+    """Recalculate the stock levels of `keys`, or all of them. Call it after writing movements."""
+    _lock_rollups(db, business_id=business_id, shared=False)
+    db.execute(
+        delete(StockLevel).where(stock_levels.build_key_filter(StockLevel, business_id, keys))
+    )
+    levels = stock_levels.select_calculated_levels(business_id, keys)
+    db.execute(insert(StockLevel).from_select(levels.selected_columns.keys(), levels))
 
 
 def count_rollup_differences(db: Session, *, business_id: UUID) -> int:
     """Count the rows that are in only one of the stored rollups and a fresh aggregation."""
+    selects: dict[type[Base], AnySelect] = {
+        rollup.model: _build_business_aggregate(rollup, business_id=business_id)
+        for rollup in ROLLUPS
+    }
+    selects[StockLevel] = stock_levels.select_calculated_levels(business_id)
     difference_count = 0
-    for rollup in ROLLUPS:
-        aggregate = _build_business_aggregate(rollup, business_id=business_id)
-        expected = select(aggregate.cte())
-        columns = [getattr(rollup.model, name) for name in (*rollup.keys, *rollup.measures)]
+    for model, calculated_rows in selects.items():
+        expected = select(calculated_rows.cte())
+        columns = [getattr(model, column.name) for column in expected.selected_columns]
         stored = select(*columns).filter_by(business_id=business_id)
         differences = union_all(expected.except_(stored), stored.except_(expected)).subquery()
         difference_count += db.execute(select(func.count()).select_from(differences)).scalar_one()
@@ -58,6 +91,30 @@ def count_rollup_differences(db: Session, *, business_id: UUID) -> int:
 def _lock_rollups(db: Session, *, business_id: UUID, shared: bool) -> None:
     """Increments share this lock; a rebuild holds it exclusively, so it loses no increment."""
     acquire_advisory_lock(db, name=f"rollups:{business_id}", shared=shared)
+
+
+# Building these statements takes longer than running them for a single receipt.
+@cache
+def _build_increment(rollup: RollupDefinition) -> Insert:
+    deltas = _build_aggregate(rollup, sign=_build_sign(rollup)).where(_build_change_filter(rollup))
+    return _build_upsert(rollup, deltas)
+
+
+@cache
+def _build_stock_increment() -> Insert:
+    return stock_levels.build_sales_deduction(
+        _build_change_filter(MONTHLY_PRODUCT_SALES), sign=_build_sign(MONTHLY_PRODUCT_SALES)
+    )
+
+
+def _build_change_filter(rollup: RollupDefinition) -> ColumnElement[bool]:
+    receipt_ids = bindparam("receipt_ids", type_=ARRAY(Uuid()))
+    return and_(rollup.receipt_id == any_(receipt_ids), rollup.is_eligible)
+
+
+def _build_sign(rollup: RollupDefinition) -> ColumnElement[int]:
+    removed_ids = bindparam("removed_ids", type_=ARRAY(Uuid()))
+    return case((rollup.receipt_id == any_(removed_ids), -1), else_=1)
 
 
 def _build_business_aggregate(rollup: RollupDefinition, *, business_id: UUID) -> AnySelect:

@@ -45,11 +45,15 @@ class Receipt(Base):
                 "service_type",
             ],
         ),
+        Index("ix_receipts_by_till", "till_id", "closed_at"),
         Index(
-            "ix_receipts_by_till",
+            "ix_receipts_with_cash",
             "till_id",
             "closed_at",
-            postgresql_include=["status", "cash_amount", "cash_tip_amount"],
+            postgresql_include=["cash_amount", "cash_tip_amount"],
+            postgresql_where=text(
+                "status = 'closed' AND (cash_amount <> 0 OR cash_tip_amount <> 0)"
+            ),
         ),
         Index(
             "ix_receipts_by_customer",
@@ -157,7 +161,7 @@ class ReceiptLine(Base):
             "product_id",
             "branch_id",
             "business_date",
-            postgresql_include=["business_id", "quantity", "total_amount"],
+            postgresql_include=["business_id", "receipt_id", "quantity", "total_amount"],
             postgresql_where=text("is_counted"),
         ),
     )

@@ -50,11 +50,7 @@ def query_branch_trend(context: ReportContext) -> ReportData:
 
 
 def query_till_performance(context: ReportContext) -> ReportData:
-    totals = (
-        queries.select_receipt_totals(Receipt.branch_id, Receipt.till_id)
-        .where(queries.build_receipt_filter(context))
-        .subquery()
-    )
+    totals = queries.select_till_totals(context, "branch_id", "till_id")
     till_name = func.coalesce(Till.name, "Imported sales")
     statement = (
         select(func.concat(till_name, ", ", Branch.name).label("till"), totals)

@@ -11,7 +11,6 @@ from tillsight.reports.product_sales import select_line_totals
 from tillsight.reports.schemas import ChartType, ColumnType, ReportCategory, ReportIcon
 from tillsight.rollups.models import DailySales
 from tillsight.sales.enums import ServiceType
-from tillsight.sales.models import Receipt
 
 PAYMENT_LABELS = {"cash": "Cash", "card": "Card", "other": "Other"}
 SERVICE_TYPE_LABELS = {
@@ -36,12 +35,7 @@ def query_sales_by_payment_type(context: ReportContext) -> ReportData:
 
 
 def query_sales_by_staff(context: ReportContext) -> ReportData:
-    totals = (
-        queries.select_receipt_totals(Receipt.staff_id)
-        .add_columns(func.sum(Receipt.tip_amount).label("tips"))
-        .where(queries.build_receipt_filter(context))
-        .subquery()
-    )
+    totals = queries.select_till_totals(context, "staff_id")
     statement = (
         select(func.coalesce(StaffMember.name, queries.NOT_RECORDED).label("staff"), totals)
         .outerjoin_from(totals, StaffMember, StaffMember.id == totals.c.staff_id)
@@ -51,11 +45,8 @@ def query_sales_by_staff(context: ReportContext) -> ReportData:
 
 
 def query_sales_by_service_type(context: ReportContext) -> ReportData:
-    statement = (
-        queries.select_receipt_totals(Receipt.service_type)
-        .where(queries.build_receipt_filter(context))
-        .order_by(func.sum(Receipt.total_amount).desc(), Receipt.service_type)
-    )
+    totals = queries.select_till_totals(context, "service_type")
+    statement = select(totals).order_by(totals.c.turnover.desc(), totals.c.service_type)
     rows = [
         {**row, "service_type": SERVICE_TYPE_LABELS[row["service_type"]]}
         for row in queries.fetch_rows(context, statement)
@@ -100,7 +91,11 @@ REPORTS = [
         description="Who sold how much",
         icon=ReportIcon.PEOPLE,
         query=query_sales_by_staff,
-        columns=[columns.STAFF, *columns.SALES_COLUMNS, Column("tips", "Tips", ColumnType.MONEY)],
+        columns=[
+            columns.STAFF,
+            *columns.SALES_COLUMNS,
+            Column("tip_amount", "Tips", ColumnType.MONEY),
+        ],
         chart=Chart(ChartType.RANKING, columns.STAFF, [columns.TURNOVER]),
         note="Tips are not part of turnover.",
     ),

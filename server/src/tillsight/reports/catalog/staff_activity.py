@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from sqlalchemy import func, select, true
+from sqlalchemy import func, or_, select, true
 
 from tillsight.auth.permissions import PermissionCode
 from tillsight.businesses.models import Branch, StaffMember, Till
@@ -59,7 +59,9 @@ def query_events_by_staff(context: ReportContext) -> ReportData:
 
 
 def query_cash_variance(context: ReportContext) -> ReportData:
-    totals = build_shift_totals(context.business)
+    # Other receipts do not change the expected cash. A partial index matches this condition.
+    has_cash = or_(Receipt.cash_amount != 0, Receipt.cash_tip_amount != 0)
+    totals = build_shift_totals(context.business, has_cash)
     statement = (
         select(
             Shift.opened_at,

@@ -8,8 +8,7 @@ from sqlalchemy import Integer, Subquery, and_, case, cast, func, literal, selec
 from tillsight.businesses.models import Branch
 from tillsight.businesses.periods import DateRange
 from tillsight.core.sql import AnySelect
-from tillsight.inventory.models import StockMovement, StockMovementType
-from tillsight.inventory.stock_levels import select_stock_levels
+from tillsight.inventory.models import StockLevel, StockMovement, StockMovementType
 from tillsight.products.models import Product
 from tillsight.reports import columns, queries
 from tillsight.reports.definitions import Chart, Column, Report, ReportContext, ReportData
@@ -39,8 +38,13 @@ ON_HAND = Column("on_hand", "On hand", ColumnType.QUANTITY)
 WASTED = Column("quantity", "Wasted", ColumnType.QUANTITY, is_kpi=True)
 
 
+def _select_stock_levels(context: ReportContext) -> Subquery:
+    scope_filter = context.scope.build_filter(StockLevel.business_id, StockLevel.branch_id)
+    return select(StockLevel).where(scope_filter).subquery()
+
+
 def query_stock_on_hand(context: ReportContext) -> ReportData:
-    levels = select_stock_levels(context.scope)
+    levels = _select_stock_levels(context)
     on_hand = levels.c.on_hand
     value = case((on_hand >= 0, on_hand * Product.cost))
     status = case(
@@ -86,18 +90,18 @@ def _select_recent_sales(context: ReportContext) -> Subquery:
         .cte()
         .prefix_with("MATERIALIZED")
     )
-    keys = (lines.c.branch_id, lines.c.product_id, branches.c.day_count)
+    keys = (lines.c.branch_id, lines.c.product_id)
+    quantity = func.sum(lines.c.quantity).label("quantity")
+    totals = select(*keys, quantity).group_by(*keys).having(quantity > 0).subquery()
     return (
-        select(*keys, func.sum(lines.c.quantity).label("quantity"))
-        .join_from(lines, branches, branches.c.id == lines.c.branch_id)
-        .group_by(*keys)
-        .having(func.sum(lines.c.quantity) > 0)
+        select(totals, branches.c.day_count)
+        .join_from(totals, branches, branches.c.id == totals.c.branch_id)
         .subquery()
     )
 
 
 def query_low_stock(context: ReportContext) -> ReportData:
-    levels = select_stock_levels(context.scope)
+    levels = _select_stock_levels(context)
     sales = _select_recent_sales(context)
     cover_days = case(
         (levels.c.on_hand <= 0, 0), else_=levels.c.on_hand * sales.c.day_count / sales.c.quantity
@@ -148,9 +152,12 @@ def query_stock_movements(context: ReportContext) -> ReportData:
             StockMovement.reason,
         )
         .join(Branch, Branch.id == StockMovement.branch_id)
-        .order_by(StockMovement.at.desc(), StockMovement.id.desc())
+        # `at` implies the order of `business_date`, but only the latter is indexed.
+        .order_by(
+            StockMovement.business_date.desc(), StockMovement.at.desc(), StockMovement.id.desc()
+        )
     )
-    return queries.fetch_data(context, statement)
+    return queries.fetch_long_list(context, statement)
 
 
 def query_waste(context: ReportContext) -> ReportData:
