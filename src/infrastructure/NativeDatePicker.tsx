@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -11,35 +11,47 @@ import type { DatePickerProps } from '../services/nativeViews';
 import { ThemeContext, useColors } from '../theme/ThemeContext';
 
 // The native pickers take instants and show them in the device's time zone.
-function parseLocalDate(date: IsoDate): Date {
-  return moment(date).toDate();
+function buildDateProps(
+  value: IsoDate,
+  maximumDate?: IsoDate,
+): { value: Date; maximumDate?: Date } {
+  return {
+    value: moment(value).toDate(),
+    maximumDate: maximumDate ? moment(maximumDate).toDate() : undefined,
+  };
 }
 
-/** A dialog on Android, and an inline calendar in a sheet on iOS. */
-export function NativeDatePicker(props: DatePickerProps): ReactElement {
-  const { title, value, maximumDate, onSelect, onDismiss } = props;
+/** Opens the dialog once. The library's component would reset its date on every render. */
+function AndroidDatePicker({ value, maximumDate, onSelect, onDismiss }: DatePickerProps): null {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...buildDateProps(value, maximumDate),
+      onValueChange: (_event, date) => onSelect(formatIsoDate(moment(date))),
+      onDismiss,
+    });
+  });
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+function IosDatePicker({
+  title,
+  value,
+  maximumDate,
+  onSelect,
+  onDismiss,
+}: DatePickerProps): ReactElement {
   const { t } = useTranslation();
   const scheme = use(ThemeContext);
   const colors = useColors();
   const [pendingDate, setPendingDate] = useState(value);
-  const dateProps = {
-    value: parseLocalDate(pendingDate),
-    maximumDate: maximumDate ? parseLocalDate(maximumDate) : undefined,
-  };
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...dateProps}
-        onValueChange={(_event, date) => onSelect(formatIsoDate(moment(date)))}
-        onDismiss={onDismiss}
-      />
-    );
-  }
   return (
     <BottomSheet title={title} onClose={onDismiss}>
       <DateTimePicker
-        {...dateProps}
+        {...buildDateProps(pendingDate, maximumDate)}
         display="inline"
         themeVariant={scheme}
         accentColor={colors.primary}
@@ -48,6 +60,14 @@ export function NativeDatePicker(props: DatePickerProps): ReactElement {
       />
       <Button label={t('common.done')} onPress={() => onSelect(pendingDate)} />
     </BottomSheet>
+  );
+}
+
+export function NativeDatePicker(props: DatePickerProps): ReactElement {
+  return Platform.OS === 'android' ? (
+    <AndroidDatePicker {...props} />
+  ) : (
+    <IosDatePicker {...props} />
   );
 }
 

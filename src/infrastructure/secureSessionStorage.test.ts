@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { secureSessionStorage } from './secureSessionStorage';
 import { buildTokens } from '../../dev/fakeServer/auth';
 
@@ -16,6 +18,14 @@ it('loads the saved session', async () => {
   await secureSessionStorage.saveSession(session);
 
   expect(await secureSessionStorage.loadSession()).toEqual(session);
+});
+
+it('ignores the session of a previous installation', async () => {
+  await secureSessionStorage.saveSession(session);
+
+  await AsyncStorage.clear();
+
+  expect(await secureSessionStorage.loadSession()).toBeNull();
 });
 
 it('loads null after the session is cleared', async () => {
