@@ -27,7 +27,7 @@ const IMPORT_ZONES = [
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
 module.exports = defineConfig([
-  globalIgnores(['server', '**/dist', '**/.expo', 'src/api/generated.ts']),
+  globalIgnores(['server', '**/dist', '**/.expo', 'src/api/generated*.ts']),
   expoConfig,
   {
     files: ['**/*.js'],

@@ -25,6 +25,7 @@ export default defineConfig({
     ...Object.entries(VIEWPORTS).map(([name, viewport]) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
+      timeout: 300_000,
       use: { viewport, deviceScaleFactor: 2 },
     })),
   ],

@@ -13,7 +13,7 @@ import accounts from '../accounts.json';
 import { aoiCoffee, branches, harbourGroup } from './businesses';
 import { HttpError, type RouteTable } from './types';
 
-export const ALL_PERMISSIONS: PermissionCode[] = [
+const ALL_PERMISSIONS: PermissionCode[] = [
   'sales.view',
   'live.view',
   'event.view',

@@ -24,7 +24,7 @@ test('dashboard', async ({ page }) => {
   await captureScreen(page, 'dashboard');
   await captureFullScreen(page, 'dashboard-day');
   await getControl(page, 'radio', 'Month').click();
-  await pressButton(page, 'Previous month');
+  await getControl(page, 'button', 'Previous month').first().click();
   await captureFullScreen(page, 'dashboard-month');
   if (!isTablet()) {
     await openTab(page, 'Branches');

@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 /** A new `openedAt` resets the list's filters, so that every unread event is shown. */
 export type ActivityParams = { openedAt: number } | undefined;
@@ -7,8 +7,7 @@ export type ActivityParams = { openedAt: number } | undefined;
 export function useOpenEvents(): () => void {
   const navigation = useNavigation();
   return () => {
-    const params: ActivityParams = { openedAt: Date.now() };
-    const tab = { screen: 'Events', params: { screen: 'Activity', params } };
-    navigation.dispatch(CommonActions.navigate('Main', tab, { pop: true }));
+    const params = { screen: 'Activity', params: { openedAt: Date.now() } } as const;
+    navigation.navigate('Main', { screen: 'Events', params }, { pop: true });
   };
 }

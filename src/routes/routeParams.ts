@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { ActivityParams } from '../hooks/useOpenEvents';
 import type { EmailParams } from '../pages/auth/ForgotPasswordScreen';
 import type { DocumentDetailParams } from '../pages/documents/DocumentDetailScreen';
 import type { DocumentsParams } from '../pages/documents/DocumentsScreen';
@@ -21,7 +22,7 @@ type ToolParams = {
 export type TabParams = ToolParams & {
   Dashboard: undefined;
   Live: LiveParams;
-  Events: undefined;
+  Events: NavigatorScreenParams<{ Activity: ActivityParams }> | undefined;
   Documents: DocumentsParams;
   Reports: undefined;
 };

@@ -1,14 +1,12 @@
 import type { Unsubscribe } from './AppServices';
 import type {
   AuditEventItem,
-  BranchTableTotals,
+  SalesUpdate,
   StaffMessageItem,
-  TableState,
+  TableUpdate,
   TakeawayOrder,
   TillItem,
-} from '../api/generated';
-
-export type TableUpdate = TableState & { isRemoved: boolean; branchTotals: BranchTableTotals };
+} from '../api/generatedEvents';
 
 export type RealtimeEvent =
   | { name: 'table:update'; payload: TableUpdate }
@@ -16,7 +14,7 @@ export type RealtimeEvent =
   | { name: 'till:update'; payload: TillItem }
   | { name: 'audit:new'; payload: AuditEventItem }
   | { name: 'message:status'; payload: StaffMessageItem }
-  | { name: 'sales:update'; payload: { branchId: string } };
+  | { name: 'sales:update'; payload: SalesUpdate };
 
 /** Resolves to the access token for a connection attempt, or to undefined if there is none. */
 export type TokenProvider = (wasLastTokenRejected: boolean) => Promise<string | undefined>;

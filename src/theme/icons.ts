@@ -1,10 +1,7 @@
 // Each icon is imported by path: the package's root module adds 4 MB to the bundle.
 export type { Icon } from 'iconsax-react-nativejs';
-export { default as AddIcon } from 'iconsax-react-nativejs/dist/cjs/Add';
 export { default as AlertIcon } from 'iconsax-react-nativejs/dist/cjs/Warning2';
 export { default as AppearanceIcon } from 'iconsax-react-nativejs/dist/cjs/Moon';
-export { default as ArrowDownIcon } from 'iconsax-react-nativejs/dist/cjs/ArrowDown';
-export { default as ArrowUpIcon } from 'iconsax-react-nativejs/dist/cjs/ArrowUp';
 export { default as BankIcon } from 'iconsax-react-nativejs/dist/cjs/Bank';
 export { default as BarcodeIcon } from 'iconsax-react-nativejs/dist/cjs/Barcode';
 export { default as BellIcon } from 'iconsax-react-nativejs/dist/cjs/Notification';
@@ -12,10 +9,8 @@ export { default as BiometricsIcon } from 'iconsax-react-nativejs/dist/cjs/Finge
 export { default as BranchIcon } from 'iconsax-react-nativejs/dist/cjs/Shop';
 export { default as BusinessIcon } from 'iconsax-react-nativejs/dist/cjs/Buildings2';
 export { default as CalendarIcon } from 'iconsax-react-nativejs/dist/cjs/Calendar1';
-export { default as CameraIcon } from 'iconsax-react-nativejs/dist/cjs/Camera';
 export { default as CameraOffIcon } from 'iconsax-react-nativejs/dist/cjs/CameraSlash';
 export { default as CardIcon } from 'iconsax-react-nativejs/dist/cjs/Card';
-export { default as CashIcon } from 'iconsax-react-nativejs/dist/cjs/Moneys';
 export { default as CategoryIcon } from 'iconsax-react-nativejs/dist/cjs/Layer';
 export { default as ChartIcon } from 'iconsax-react-nativejs/dist/cjs/Chart2';
 export { default as CheckIcon } from 'iconsax-react-nativejs/dist/cjs/TickCircle';
@@ -31,7 +26,6 @@ export { default as DiscountIcon } from 'iconsax-react-nativejs/dist/cjs/Percent
 export { default as DocumentIcon } from 'iconsax-react-nativejs/dist/cjs/DocumentText';
 export { default as ErrorIcon } from 'iconsax-react-nativejs/dist/cjs/Danger';
 export { default as EventsIcon } from 'iconsax-react-nativejs/dist/cjs/Activity';
-export { default as ExpandIcon } from 'iconsax-react-nativejs/dist/cjs/Maximize4';
 export { default as EyeIcon } from 'iconsax-react-nativejs/dist/cjs/Eye';
 export { default as EyeOffIcon } from 'iconsax-react-nativejs/dist/cjs/EyeSlash';
 export { default as GiftIcon } from 'iconsax-react-nativejs/dist/cjs/Gift';
@@ -39,7 +33,6 @@ export { default as InfoIcon } from 'iconsax-react-nativejs/dist/cjs/InfoCircle'
 export { default as KeyIcon } from 'iconsax-react-nativejs/dist/cjs/Key';
 export { default as LinkIcon } from 'iconsax-react-nativejs/dist/cjs/Link2';
 export { default as LiveIcon } from 'iconsax-react-nativejs/dist/cjs/Radar2';
-export { default as LocationIcon } from 'iconsax-react-nativejs/dist/cjs/Location';
 export { default as LockIcon } from 'iconsax-react-nativejs/dist/cjs/Lock';
 export { default as MailIcon } from 'iconsax-react-nativejs/dist/cjs/Sms';
 export { default as MessageIcon } from 'iconsax-react-nativejs/dist/cjs/MessageText1';
@@ -66,9 +59,6 @@ export { default as TillIcon } from 'iconsax-react-nativejs/dist/cjs/Monitor';
 export { default as TorchIcon } from 'iconsax-react-nativejs/dist/cjs/Flash';
 export { default as TorchOffIcon } from 'iconsax-react-nativejs/dist/cjs/FlashSlash';
 export { default as TrashIcon } from 'iconsax-react-nativejs/dist/cjs/Trash';
-export { default as TrendDownIcon } from 'iconsax-react-nativejs/dist/cjs/TrendDown';
 export { default as TrendUpIcon } from 'iconsax-react-nativejs/dist/cjs/TrendUp';
 export { default as TruckIcon } from 'iconsax-react-nativejs/dist/cjs/TruckFast';
-export { default as UndoIcon } from 'iconsax-react-nativejs/dist/cjs/ArrowRotateLeft';
 export { default as UploadIcon } from 'iconsax-react-nativejs/dist/cjs/DocumentUpload';
-export { default as WalletIcon } from 'iconsax-react-nativejs/dist/cjs/Wallet2';

@@ -1,6 +1,7 @@
 import type { AppThunk } from '../../redux/store';
-import type { RealtimeEvent, TableUpdate } from '../../services/realtime';
+import type { RealtimeEvent } from '../../services/realtime';
 import { api, type TableState, type TakeawayOrder, type TillItem } from '../generated';
+import type { TableUpdate } from '../generatedEvents';
 
 interface LiveItems {
   listTables: TableState;

@@ -1,6 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import range from 'lodash/range';
 
 import { pendingInvoice } from '../../../dev/fakeServer/documentRecords';
+import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { HttpError } from '../../../dev/fakeServer/types';
 import {
   advanceTime,
@@ -95,6 +97,16 @@ describe('lists', () => {
     await openSubTab('Reservations');
 
     expect(screen.getByText('20:00')).toBeOnTheScreen();
+  });
+
+  it('mounts only the first rows of a 5,000-row list', async () => {
+    const server = new FakeServer();
+    const items = range(5000).map((index) => ({ ...pendingInvoice, id: `document-${index}` }));
+    server.setHandler('GET /documents', () => ({ items, nextCursor: null }));
+
+    await openSubTab('E-invoices', { server });
+
+    expect(screen.getAllByText('Northshore Seafood').length).toBeLessThan(30);
   });
 
   it('shows the list beside the detail on a tablet', async () => {

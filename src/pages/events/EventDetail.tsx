@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EVENT_APPEARANCES } from './eventAppearance';
 import { StaffComparisonNotice } from './StaffComparisonNotice';
 import { useEventDetail } from './useEventDetail';
 import type { AuditEventDetail } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { EVENT_APPEARANCES } from '../../components/eventAppearance';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { DetailFrame } from '../../components/layout/DetailFrame';
 import { ScrollPage } from '../../components/layout/ScrollPage';

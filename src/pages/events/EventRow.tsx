@@ -2,9 +2,9 @@ import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EVENT_APPEARANCES } from './eventAppearance';
 import type { AuditEventItem } from '../../api/generated';
 import { AppText } from '../../components/AppText';
+import { EVENT_APPEARANCES } from '../../components/eventAppearance';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowAmount } from '../../components/lists/RowAmount';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EVENT_TYPES } from './eventAppearance';
 import type { AuditEventType } from '../../api/generated';
+import { EVENT_TYPES } from '../../components/eventAppearance';
 import { SelectChip } from '../../components/filters/SelectChip';
 
 interface TypeFilterProps {

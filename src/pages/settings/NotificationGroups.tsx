@@ -5,20 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { CancellationAlertRow } from './CancellationAlertRow';
 import { SwitchRow } from './SwitchRow';
 import { useNotificationSettings } from './useNotificationSettings';
+import { EVENT_APPEARANCES, EVENT_TYPES } from '../../components/eventAppearance';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermissionCheck } from '../../hooks/usePermissions';
-import { DiscountIcon, GiftIcon, MailIcon, ReceiptCancelIcon, TrashIcon } from '../../theme/icons';
-
-const EVENT_TYPES = ['receipt_cancel', 'line_delete', 'complimentary', 'discount'] as const;
-const EVENT_ICONS = {
-  receipt_cancel: ReceiptCancelIcon,
-  line_delete: TrashIcon,
-  complimentary: GiftIcon,
-  discount: DiscountIcon,
-};
+import { MailIcon } from '../../theme/icons';
 
 export function NotificationGroups(): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +34,7 @@ export function NotificationGroups(): ReactElement {
               {EVENT_TYPES.map((type) => (
                 <SwitchRow
                   key={type}
-                  icon={EVENT_ICONS[type]}
+                  icon={EVENT_APPEARANCES[type].icon}
                   title={t(`settings.notifications.eventTypes.${type}`)}
                   isOn={settings.eventTypes.includes(type)}
                   isDisabled={isOffline}

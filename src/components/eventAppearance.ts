@@ -1,6 +1,6 @@
-import type { AuditEventType } from '../../api/generated';
-import type { Tone } from '../../theme/colors';
-import { DiscountIcon, GiftIcon, type Icon, ReceiptCancelIcon, TrashIcon } from '../../theme/icons';
+import type { AuditEventType } from '../api/generated';
+import type { Tone } from '../theme/colors';
+import { DiscountIcon, GiftIcon, type Icon, ReceiptCancelIcon, TrashIcon } from '../theme/icons';
 
 export const EVENT_APPEARANCES: Record<AuditEventType, { icon: Icon; tone: Tone }> = {
   receipt_cancel: { icon: ReceiptCancelIcon, tone: 'error' },
