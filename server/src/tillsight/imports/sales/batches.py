@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator, Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert, literal, select
+from sqlalchemy import insert, literal, select, text
 from sqlalchemy.orm import Session
 
 from tillsight.core.errors import ConflictError
@@ -47,6 +47,8 @@ def import_batch(
 ) -> None:
     """Count `receipts` in `summary` and, unless it is a dry run, store the new ones."""
     begin_batch(db, business_id=source.business.id)
+    # The synchronous commit that completes the import also makes its batches durable.
+    db.execute(text("SET LOCAL synchronous_commit = off"))
     drafts = []
     for receipt in receipts:
         if receipt.draft.status is ReceiptStatus.OPEN:

@@ -15,6 +15,7 @@ NULL_MARKERS = frozenset(["", "-", "–", "—", "N/A", "n/a", "NA", "NULL", "nu
 CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u200b\ufeff\ud800-\udfff]")
 LATIN_ACCENTS = re.compile("[\u0300-\u036f]")
 ASCII_PUNCTUATION = re.compile(r"[!-/:-@\[-`{-~]")
+PLAIN_IDENTIFIER = re.compile(r"[0-9]{1,20}")
 FLOAT_IDENTIFIER = re.compile(r"([0-9]+)[.,]00?")
 # Points and plain spaces are not removed: real article numbers contain them.
 GROUPED_IDENTIFIER = re.compile("[0-9]{1,3}([,\u00a0\u202f][0-9]{3})+")
@@ -43,6 +44,8 @@ def fold_text(text: str) -> str:
 @lru_cache(CACHE_SIZE)
 def parse_identifier(cell: Cell) -> str:
     """Return an identifier without the number formatting that a spreadsheet applied to it."""
+    if PLAIN_IDENTIFIER.fullmatch(text := str(cell)):
+        return text
     text = format_cell(cell)
     if len(text) > MAX_TEXT_LENGTH:
         raise CellError(f"is longer than {MAX_TEXT_LENGTH} characters")

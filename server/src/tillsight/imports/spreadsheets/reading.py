@@ -1,5 +1,6 @@
 """The two passes over the files of an import: profile every column, then parse every row."""
 
+import gc
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from itertools import chain
@@ -43,6 +44,8 @@ def read_files(
     progress: Progress,
 ) -> ReadResult:
     """Pass each data row to `handle_row`, then raise the InvalidInputErrors that it raised."""
+    # Rows cause frequent garbage collections, which would each traverse all loaded modules.
+    gc.freeze()
     result = ReadResult()
     with StagingStore[Chunk]() as chunks:
         for path in progress.track(paths, description="Reading files"):

@@ -10,7 +10,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Context, Decimal
-from functools import partial
+from functools import lru_cache, partial
 from pathlib import Path
 from zipfile import BadZipFile, ZipFile
 
@@ -19,7 +19,7 @@ from openpyxl.styles.numbers import BUILTIN_FORMATS, is_date_format
 from openpyxl.utils import column_index_from_string
 
 from tillsight.core.errors import InvalidInputError
-from tillsight.imports.spreadsheets.cells import Cell
+from tillsight.imports.spreadsheets.cells import CACHE_SIZE, Cell
 from tillsight.imports.spreadsheets.dates import convert_serial_date
 from tillsight.imports.spreadsheets.sheets import (
     MAX_FILE_SIZE,
@@ -36,6 +36,8 @@ MAX_ELEMENT_SIZE = 8 * MEGABYTE
 MAX_RESIDENT_PART_SIZE = 64 * MEGABYTE
 DAYS_FROM_1900_TO_1904 = 1462
 MAX_SERIAL_DATE = 2_900_000
+# Bounds the memory of the cache of converted numbers.
+MAX_NUMBER_LENGTH = 1000
 # Spreadsheets display 15 significant digits; further digits are floating-point error.
 FLOAT_CONTEXT = Context(prec=15, Emin=-20, Emax=308)
 
@@ -148,35 +150,44 @@ def _read_rows(path: Path, part: str, context: WorkbookContext) -> Iterator[Numb
         for row in _stream_elements(archive, part, "row"):
             row_number = int(row.get("r", row_number + 1))
             cells: list[Cell] = []
+            # One search per row is faster than one per cell.
+            values = {value.getparent(): value.text for value in row.iter("{*}v")}
             for element in row.iterchildren("{*}c"):
                 if reference := element.get("r"):
                     column_number = column_index_from_string(reference.rstrip("0123456789"))
                     cells += [""] * (column_number - 1 - len(cells))
-                cells.append(_read_cell(element, context))
+                cells.append(_read_cell(element, values.get(element), context))
             yield row_number, cells
 
 
-def _read_cell(element: etree.Element, context: WorkbookContext) -> Cell:
+def _read_cell(element: etree.Element, value: str | None, context: WorkbookContext) -> Cell:
     cell_type = element.get("t", "n")
     if cell_type == "inlineStr":
         return _read_rich_text(element)
-    value_element = next(element.iterchildren("{*}v"), None)
-    if value_element is None or not (value := value_element.text):
+    if not value:
         return ""
     if cell_type == "s":
         return context.shared_strings[int(value)]
     if cell_type != "n":
         return value.strip()
-
-    number = Decimal(value) if value.isdecimal() else FLOAT_CONTEXT.normalize(Decimal(value))
     style = element.get("s")
+    date_offset = context.date_offset if style in context.date_styles else None
+    return _convert_number(value, date_offset, style in context.percent_styles)
+
+
+@lru_cache(CACHE_SIZE)
+def _convert_number(value: str, date_offset: int | None, is_percentage: bool) -> Cell:
+    """`date_offset` is None unless the cell has a date format."""
+    if len(value) > MAX_NUMBER_LENGTH:
+        raise ValueError(f"a number has more than {MAX_NUMBER_LENGTH} characters")
+    number = Decimal(value) if value.isdecimal() else FLOAT_CONTEXT.normalize(Decimal(value))
     if not number.is_finite():
         return value
-    if style in context.date_styles and 0 <= number < MAX_SERIAL_DATE:
-        timestamp = convert_serial_date(float(number) + context.date_offset)
+    if date_offset is not None and 0 <= number < MAX_SERIAL_DATE:
+        timestamp = convert_serial_date(float(number) + date_offset)
         return timestamp.time() if number < 1 else timestamp
     # Four decimals, so that the text cannot be read as having a thousands separator.
-    return f"{number:.4%}" if style in context.percent_styles else number
+    return f"{number:.4%}" if is_percentage else number
 
 
 def _read_rich_text(element: etree.Element) -> str:
