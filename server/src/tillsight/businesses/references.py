@@ -9,6 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tillsight.businesses.models import ExternalRecord, StaffMember
 from tillsight.businesses.schemas import ExternalReference
+from tillsight.core.sql import build_any_filter
 
 
 def get_or_create_ids(
@@ -22,7 +23,11 @@ def get_or_create_ids(
     if not values_by_key:
         return {}
     model = key_column.parent.class_
-    lookup = select(key_column, model.id).filter_by(**owner).where(key_column.in_(values_by_key))
+    lookup = (
+        select(key_column, model.id)
+        .filter_by(**owner)
+        .where(build_any_filter(key_column, values_by_key))
+    )
     ids_by_key: dict[str, UUID] = dict(db.execute(lookup).all())
     # Sort so that concurrent transactions acquire unique-index locks in the same order.
     missing_keys = sorted(values_by_key.keys() - ids_by_key.keys())

@@ -8,13 +8,12 @@ from sqlalchemy import case, select
 from sqlalchemy.orm import Session
 
 from tillsight.businesses.models import Business, Till
-from tillsight.core.sql import build_any_filter
 from tillsight.integration.batches import RecordResult, RecordStatus
 from tillsight.live import updates
 from tillsight.live.takeaway import build_listed_order_filter
 from tillsight.sales.drafts import ReceiptDraft, ReceiptSource
-from tillsight.sales.enums import OPEN_STATUSES
-from tillsight.sales.ingestion import store_receipts
+from tillsight.sales.enums import OPEN_STATUSES, ServiceType
+from tillsight.sales.ingestion import build_draft_filter, store_receipts
 from tillsight.sales.models import Receipt
 
 
@@ -31,7 +30,7 @@ def store_till_receipts(
 ) -> list[RecordResult]:
     source = ReceiptSource(business=business, branch_id=till.branch_id, till_id=till.id)
     # A new version can move a receipt, so its previous table needs an update too.
-    previous_references = _load_references(db, till, [draft.external_id for draft in drafts])
+    previous_references = _load_references(db, source, drafts)
     results = store_receipts(db, source=source, drafts=drafts)
     changed_drafts = {
         draft.external_id: draft
@@ -39,7 +38,13 @@ def store_till_receipts(
         if result.status in (RecordStatus.CREATED, RecordStatus.UPDATED)
     }
     references = [item for item in previous_references if item.external_id in changed_drafts]
-    references += _load_references(db, till, list(changed_drafts))
+    live_drafts = [
+        draft
+        for draft in changed_drafts.values()
+        if draft.status in OPEN_STATUSES or draft.service_type is ServiceType.TAKEAWAY
+    ]
+    if live_drafts:
+        references += _load_references(db, source, live_drafts)
 
     table_ids = [reference.table_id for reference in references]
     order_ids = {reference.order_id for reference in references if reference.order_id}
@@ -53,10 +58,12 @@ def store_till_receipts(
     return results
 
 
-def _load_references(db: Session, till: Till, external_ids: list[str]) -> list[LiveReference]:
+def _load_references(
+    db: Session, source: ReceiptSource, drafts: Sequence[ReceiptDraft]
+) -> list[LiveReference]:
     statement = select(
         Receipt.external_id,
         case((Receipt.status.in_(OPEN_STATUSES), Receipt.table_id)),
         case((build_listed_order_filter(), Receipt.id)),
-    ).where(Receipt.source_id == till.id, build_any_filter(Receipt.external_id, external_ids))
+    ).where(build_draft_filter(source, drafts))
     return [LiveReference(*row) for row in db.execute(statement)]

@@ -41,7 +41,7 @@ def update_rollups(
     parameters = {"receipt_ids": [*added_ids, *removed_ids], "removed_ids": list(removed_ids)}
     connection.execute(_build_stock_increment(), parameters)
     for rollup in ROLLUPS:
-        upsert = _build_increment(rollup)
+        upsert = _build_increment(rollup, has_removals=bool(removed_ids))
         if not removed_ids:
             connection.execute(upsert, parameters)
             continue
@@ -95,9 +95,9 @@ def _lock_rollups(db: Session, *, business_id: UUID, shared: bool) -> None:
 
 # Building these statements takes longer than running them for a single receipt.
 @cache
-def _build_increment(rollup: RollupDefinition) -> Insert:
-    deltas = _build_aggregate(rollup, sign=_build_sign(rollup)).where(_build_change_filter(rollup))
-    return _build_upsert(rollup, deltas)
+def _build_increment(rollup: RollupDefinition, *, has_removals: bool) -> Insert:
+    deltas = _build_aggregate(rollup, sign=_build_sign(rollup) if has_removals else None)
+    return _build_upsert(rollup, deltas.where(_build_change_filter(rollup)))
 
 
 @cache
@@ -124,10 +124,13 @@ def _build_business_aggregate(rollup: RollupDefinition, *, business_id: UUID) ->
 
 
 def _build_aggregate(
-    rollup: RollupDefinition, *, sign: SQLColumnExpression[int] | int = 1
+    rollup: RollupDefinition, *, sign: SQLColumnExpression[int] | None = None
 ) -> AnySelect:
     keys: list[Label[Any]] = [expression.label(name) for name, expression in rollup.keys.items()]
-    sums = [func.sum(expression * sign).label(name) for name, expression in rollup.measures.items()]
+    sums = [
+        func.sum(expression if sign is None else expression * sign).label(name)
+        for name, expression in rollup.measures.items()
+    ]
     return (
         select(*keys, *sums)
         .group_by(*keys)

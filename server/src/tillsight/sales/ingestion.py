@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Text, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, func, literal, select
 from sqlalchemy.orm import Session
 
 from tillsight.core.database import acquire_advisory_lock
@@ -110,16 +110,17 @@ def build_draft_filter(
 ) -> ColumnElement[bool]:
     """Return the WHERE condition that selects the stored receipts of `drafts`."""
     external_ids = [draft.external_id for draft in drafts]
-    condition = (Receipt.source_id == source.id) & build_any_filter(
-        Receipt.external_id, external_ids
+    batch = func.unnest(literal(external_ids, ARRAY(Text))).alias()
+    # A subquery forces one index lookup per id. With `external_id = ANY(...)`, the planner reads
+    # all index entries of a source that its statistics lack.
+    receipt_id = (
+        select(Receipt.id)
+        .filter_by(source_id=source.id, external_id=batch.column)
+        .correlate_except(Receipt)
+        .scalar_subquery()
     )
-    # For a source that its statistics lack, the planner applies ANY only after reading all of the
-    # source's index entries. A range is always an index condition.
-    element = func.unnest(literal(external_ids, ARRAY(Text))).column_valued()
-    lowest, highest = select(func.min(element)), select(func.max(element))
-    return condition & Receipt.external_id.between(
-        lowest.scalar_subquery(), highest.scalar_subquery()
-    )
+    receipt_ids = select(receipt_id).select_from(batch).scalar_subquery()
+    return Receipt.id == any_(func.array(receipt_ids))
 
 
 def load_receipt_states(
