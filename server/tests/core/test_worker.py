@@ -1,18 +1,12 @@
 import pytest
-from sqlalchemy import func, select
 
+from tests.support.database import count_rows
 from tests.support.operations import send_event
 from tillsight.auth.models import AttemptCounter, RefreshToken, UserSession
 from tillsight.auth.tasks import delete_expired_credentials
-from tillsight.core.database import open_transaction
 from tillsight.events.models import EventRead
 from tillsight.events.tasks import delete_expired_read_state
 from tillsight.worker import app
-
-
-def count_rows(model):
-    with open_transaction() as db:
-        return db.scalar(select(func.count()).select_from(model))
 
 
 def test_message_expiry_is_scheduled():

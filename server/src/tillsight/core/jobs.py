@@ -15,6 +15,8 @@ from tillsight.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
 
+ENQUEUE_OPTIONS = {"max_retries": 0, "socket_timeout": 1}
+
 enqueue_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-enqueuer")
 
 
@@ -52,7 +54,7 @@ def schedule_task(function: Callable[[], None], *, interval: timedelta) -> None:
 
 def enqueue_task(name: str, *arguments: str) -> None:
     """Raise at once if the broker is unreachable. A pooled connection would retry for seconds."""
-    with celery_app.connection_for_write(transport_options={"max_retries": 0}) as connection:
+    with celery_app.connection_for_write(transport_options=ENQUEUE_OPTIONS) as connection:
         celery_app.tasks[name].apply_async(arguments, producer=Producer(connection))
 
 

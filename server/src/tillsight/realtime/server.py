@@ -21,9 +21,11 @@ from tillsight.core.errors import UnauthorizedError
 from tillsight.core.settings import get_settings
 from tillsight.realtime.connections import get_channel_name, register_socket
 from tillsight.realtime.rooms import list_member_rooms
+from tillsight.realtime.subscription import SubscriptionManager
 
-# Detects a Redis outage, and a revocation whose disconnect request was lost in one.
+# Detects an unresponsive Redis, and a revocation whose disconnect request was lost.
 REAUTHORIZATION_INTERVAL_SECONDS = 15
+SUBSCRIPTION_TIMEOUT_SECONDS = 3
 MAX_CLIENT_PACKET_BYTES = 10_000
 
 
@@ -59,6 +61,13 @@ async def wait_until_access_ends(socket_id: str, token: str, access: SocketAcces
                 return
 
 
+async def wait_until_subscribed(manager: SubscriptionManager) -> None:
+    try:
+        await asyncio.wait_for(manager.is_subscribed.wait(), SUBSCRIPTION_TIMEOUT_SECONDS)
+    except TimeoutError as error:
+        raise SocketRefusedError("service_unavailable") from error
+
+
 def is_origin_allowed(
     origin: str | None, environ: Mapping[str, str], origin_pattern: str | None
 ) -> bool:
@@ -71,12 +80,7 @@ def is_origin_allowed(
 
 
 def create_socket_app(*, origin_pattern: str | None) -> socketio.ASGIApp:
-    manager = socketio.AsyncRedisManager(
-        get_settings().redis_url,
-        channel=get_channel_name(),
-        # The subscription is idle for long periods, which is not a timeout.
-        redis_options={"socket_timeout": None, "socket_keepalive": True},
-    )
+    manager = SubscriptionManager(get_settings().redis_url, channel=get_channel_name())
     server = socketio.AsyncServer(
         async_mode="asgi",
         client_manager=manager,
@@ -97,6 +101,7 @@ def create_socket_app(*, origin_pattern: str | None) -> socketio.ASGIApp:
         if not isinstance(token, str) or not token.isascii():
             raise SocketRefusedError(UnauthorizedError.code)
         access = await run_in_threadpool(authorize_socket, socket_id, token)
+        await wait_until_subscribed(manager)
         for room in access.rooms:
             await server.enter_room(socket_id, room)
         expiry_tasks[socket_id] = asyncio.create_task(
