@@ -5,16 +5,15 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import HealthCheck, settings
-from sqlalchemy import text
 
 from dev.databases import use_temporary_database
 from dev.environment import apply_default_environment
 from tests.support import factories
 from tests.support.clients import ApiClient, TillClient
+from tests.support.database import delete_all_rows
+from tests.support.sample_business import create_sample_business
 from tillsight.auth.passwords import password_context
-from tillsight.core.database import open_transaction
 from tillsight.main import create_app
-from tillsight.models import metadata
 
 settings.register_profile(
     "seeded",
@@ -37,9 +36,7 @@ def migrated_database():
 
 @pytest.fixture(autouse=True)
 def empty_database(migrated_database):
-    statements = [f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables)]
-    with open_transaction() as db:
-        db.execute(text(";".join(statements)))
+    delete_all_rows()
 
 
 @pytest.fixture(scope="session")
@@ -47,6 +44,13 @@ def client(migrated_database):
     """An HTTP client without credentials."""
     with TestClient(create_app()) as test_client:
         yield test_client
+
+
+@pytest.fixture(scope="module")
+def sample(client):
+    """A business that a module's tests share. The module must override `empty_database`."""
+    delete_all_rows()
+    return create_sample_business(client)
 
 
 @pytest.fixture

@@ -19,6 +19,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAX_REPORTED_ERRORS = 5
+MAX_DECIMAL_PLACES = 6
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
@@ -42,6 +43,14 @@ def validate_storable_text(text: str) -> str:
     return text
 
 
+def clamp_exponent(value: Decimal) -> Decimal:
+    """Drop surplus zeros, as in 0e-99999. They pass `decimal_places` but overflow NUMERIC."""
+    exponent = int(value.as_tuple().exponent)
+    if exponent < -MAX_DECIMAL_PLACES:
+        return round(value, MAX_DECIMAL_PLACES)
+    return round(value, 0) if exponent > 0 else value
+
+
 def format_validation_errors(errors: Sequence[Mapping[str, Any]]) -> str:
     """Format each error as `location: message`. The input is omitted: it can be a password."""
     return "; ".join(
@@ -59,7 +68,8 @@ DecimalString = Annotated[Decimal, DECIMAL_SERIALIZER, DECIMAL_JSON_SCHEMA]
 
 DecimalInput = Annotated[
     Decimal,
-    Field(gt=-(10**12), lt=10**12, decimal_places=6),
+    Field(gt=-(10**12), lt=10**12, decimal_places=MAX_DECIMAL_PLACES),
+    AfterValidator(clamp_exponent),
     DECIMAL_SERIALIZER,
     DECIMAL_JSON_SCHEMA,
 ]
@@ -69,4 +79,9 @@ ShortText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200), STORABLE_TEXT
 ]
 DateInput = Annotated[date, Field(ge=MIN_TIMESTAMP.date(), lt=MAX_TIMESTAMP.date())]
-TimestampInput = Annotated[AwareDatetime, Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP)]
+TimestampInput = Annotated[
+    AwareDatetime,
+    Field(ge=MIN_TIMESTAMP, lt=MAX_TIMESTAMP),
+    # PostgreSQL refuses an offset of 16 hours or more.
+    AfterValidator(lambda timestamp: timestamp.astimezone(UTC)),
+]

@@ -6,6 +6,8 @@ from typing import Literal
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 from tillsight.core.errors import ConfigurationError
 
@@ -13,11 +15,11 @@ MIN_SECRET_KEY_LENGTH = 32
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
-    redis_url: str
+    redis_url: str = Field(pattern="^rediss?://")
     # Prefix of every Redis key, queue and channel, so deployments can share one Redis.
     redis_namespace: str = "tillsight"
     secret_key: SecretStr
@@ -28,6 +30,16 @@ class Settings(BaseSettings):
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
     smtp_from: str | None = None
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        try:
+            make_url(database_url)
+        except (ArgumentError, ValueError):
+            # The library's message can contain a part of the password.
+            raise ValueError("expected postgresql://user:password@host/database") from None
+        return database_url
 
     @field_validator("secret_key")
     @classmethod
