@@ -407,17 +407,6 @@ const injectedRtkApi = api
         }),
         providesTags: ["documents"],
       }),
-      uploadDocument: build.mutation<
-        UploadDocumentApiResponse,
-        UploadDocumentApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/documents/upload`,
-          method: "POST",
-          body: queryArg.bodyUploadDocument,
-        }),
-        invalidatesTags: ["documents"],
-      }),
       getDocument: build.query<GetDocumentApiResponse, GetDocumentApiArg>({
         query: (queryArg) => ({ url: `/documents/${queryArg.id}` }),
         providesTags: ["documents"],
@@ -504,6 +493,17 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["reports"],
+      }),
+      uploadDocument: build.mutation<
+        UploadDocumentApiResponse,
+        UploadDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/documents/upload`,
+          method: "POST",
+          body: queryArg.bodyUploadDocument,
+        }),
+        invalidatesTags: ["documents"],
       }),
     }),
     overrideExisting: false,
@@ -708,11 +708,6 @@ export type CountPendingDocumentsApiResponse =
 export type CountPendingDocumentsApiArg = {
   branchId?: string | null;
 };
-export type UploadDocumentApiResponse =
-  /** status 200 Successful Response */ UploadedDocument;
-export type UploadDocumentApiArg = {
-  bodyUploadDocument: BodyUploadDocument;
-};
 export type GetDocumentApiResponse =
   /** status 200 Successful Response */ DocumentDetail;
 export type GetDocumentApiArg = {
@@ -769,6 +764,11 @@ export type GetReportRunApiResponse =
 export type GetReportRunApiArg = {
   id: string;
   waitSeconds?: number;
+};
+export type UploadDocumentApiResponse =
+  /** status 200 Successful Response */ UploadedDocument;
+export type UploadDocumentApiArg = {
+  bodyUploadDocument: BodyUploadDocument;
 };
 export type UserProfile = {
   id: string;
@@ -1375,53 +1375,6 @@ export type TotalsMismatchCheck = {
   statedAmount: string;
   calculatedAmount: string;
 };
-export type UploadedDocument = {
-  id: string;
-  kind: DocumentKind;
-  status: DocumentStatus;
-  number: string;
-  date: string;
-  /** The payable amount, with its stated sign. */
-  total: string | null;
-  currency: string | null;
-  counterparty: string;
-  counterpartyType: CounterpartyType;
-  isCreditNote: boolean;
-  dueDate: string | null;
-  branchId: string | null;
-  branchName: string | null;
-  /** The name of the staff member who raised it. */
-  raisedBy: string | null;
-  inField: boolean;
-  rejectReason: string | null;
-  checkCount: number;
-  counterpartyTaxId: string | null;
-  bankAccounts: string[];
-  note: string | null;
-  lines: DocLine[];
-  totals: DocumentTotals;
-  /** `totals` as labelled, signed display rows. */
-  totalRows: TotalRow[];
-  /** Empty unless the status is pending_approval. */
-  checks: (
-    PriceIncreaseCheck | DuplicateCheck | BankAccountCheck | TotalsMismatchCheck
-  )[];
-  /** An e-invoice's supplier invoice or return, and the reverse. */
-  linkedDocument: DocumentReference | null;
-  /** Whether the caller may approve or reject it now. */
-  canDecide: boolean;
-  /** The name of the user who approved or rejected it. */
-  decidedBy: string | null;
-  decidedAt: string | null;
-  /** Set for e-invoices and their linked documents. */
-  viewHtml: string | null;
-  /** The same file was imported before. */
-  alreadyImported: boolean;
-};
-export type BodyUploadDocument = {
-  file: Blob;
-  branchId?: string | null;
-};
 export type DocumentDetail = {
   id: string;
   kind: DocumentKind;
@@ -1641,6 +1594,53 @@ export type ReportRunItem = {
   /** Null unless `status` is completed. */
   result: ReportResult | null;
 };
+export type UploadedDocument = {
+  id: string;
+  kind: DocumentKind;
+  status: DocumentStatus;
+  number: string;
+  date: string;
+  /** The payable amount, with its stated sign. */
+  total: string | null;
+  currency: string | null;
+  counterparty: string;
+  counterpartyType: CounterpartyType;
+  isCreditNote: boolean;
+  dueDate: string | null;
+  branchId: string | null;
+  branchName: string | null;
+  /** The name of the staff member who raised it. */
+  raisedBy: string | null;
+  inField: boolean;
+  rejectReason: string | null;
+  checkCount: number;
+  counterpartyTaxId: string | null;
+  bankAccounts: string[];
+  note: string | null;
+  lines: DocLine[];
+  totals: DocumentTotals;
+  /** `totals` as labelled, signed display rows. */
+  totalRows: TotalRow[];
+  /** Empty unless the status is pending_approval. */
+  checks: (
+    PriceIncreaseCheck | DuplicateCheck | BankAccountCheck | TotalsMismatchCheck
+  )[];
+  /** An e-invoice's supplier invoice or return, and the reverse. */
+  linkedDocument: DocumentReference | null;
+  /** Whether the caller may approve or reject it now. */
+  canDecide: boolean;
+  /** The name of the user who approved or rejected it. */
+  decidedBy: string | null;
+  decidedAt: string | null;
+  /** Set for e-invoices and their linked documents. */
+  viewHtml: string | null;
+  /** The same file was imported before. */
+  alreadyImported: boolean;
+};
+export type BodyUploadDocument = {
+  branchId?: string | null;
+  file: Blob;
+};
 export const {
   useLogInMutation,
   useCreateOauthTokenMutation,
@@ -1681,7 +1681,6 @@ export const {
   useListReservationsQuery,
   useListDocumentsQuery,
   useCountPendingDocumentsQuery,
-  useUploadDocumentMutation,
   useGetDocumentQuery,
   useApproveDocumentMutation,
   useRejectDocumentMutation,
@@ -1692,4 +1691,5 @@ export const {
   useCreateReportRunMutation,
   useSearchReportOptionsQuery,
   useGetReportRunQuery,
+  useUploadDocumentMutation,
 } = injectedRtkApi;
