@@ -1,10 +1,32 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 const APPLICATION_ID = 'com.tillsight.app';
 const FACE_ID_PERMISSION = 'Tillsight uses Face ID to unlock the app.';
 const BRAND_COLOR = '#D9560B';
+
+// expo-notifications brings these for remote push and launcher badges. The app uses neither.
+const UNUSED_NOTIFICATION_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const config: ExpoConfig = {
   name: 'Tillsight',
@@ -32,6 +54,7 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      ...UNUSED_NOTIFICATION_PERMISSIONS,
     ],
   },
   plugins: [
@@ -61,4 +84,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// Local notifications do not need the push entitlement that expo-notifications adds.
+export default withEntitlementsPlist(config, (entitlementsConfig) => {
+  delete entitlementsConfig.modResults['aps-environment'];
+  return entitlementsConfig;
+});

@@ -8,6 +8,7 @@ import { radii, sizes, spacing } from '../theme/metrics';
 import { useColors } from '../theme/ThemeContext';
 import { Column, Row } from './layout/Stack';
 import { ScalePressable } from './ScalePressable';
+import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -27,6 +28,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  useErrorAnnouncement(tone === 'error' ? message : undefined);
   const banner = (
     <Row
       {...(!onPress && { accessible: true, role: 'alert', 'aria-live': 'polite' })}

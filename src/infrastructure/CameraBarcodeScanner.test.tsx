@@ -9,7 +9,10 @@ import {
 import { CameraBarcodeScanner } from './CameraBarcodeScanner';
 
 jest.mock('expo-camera', () => ({
-  Camera: { requestCameraPermissionsAsync: jest.fn() },
+  Camera: {
+    getCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    requestCameraPermissionsAsync: jest.fn(),
+  },
   CameraView: jest.fn(() => null),
 }));
 
@@ -42,4 +45,14 @@ it('reports a denied permission', async () => {
   await renderScanner(false);
 
   expect(onPermissionDenied).toHaveBeenCalledTimes(1);
+});
+
+it('does not request a permission that is already granted', async () => {
+  jest
+    .mocked(Camera.getCameraPermissionsAsync)
+    .mockResolvedValueOnce({ granted: true } as PermissionResponse);
+
+  await renderScanner(true);
+
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
 });

@@ -8,6 +8,12 @@ const SCANNER_SETTINGS: BarcodeSettings = {
   barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'itf14', 'code128', 'code39'],
 };
 
+/** Checks first: on Android a request can pause the activity even if the permission is granted. */
+async function ensureCameraPermission(): Promise<boolean> {
+  const { granted } = await Camera.getCameraPermissionsAsync();
+  return granted || (await Camera.requestCameraPermissionsAsync()).granted;
+}
+
 export function CameraBarcodeScanner({
   isTorchOn,
   onScan,
@@ -17,8 +23,8 @@ export function CameraBarcodeScanner({
   const handleDenial = useEffectEvent(onPermissionDenied);
 
   useEffect(() => {
-    void Camera.requestCameraPermissionsAsync().then(({ granted }) =>
-      granted ? setIsPermitted(true) : handleDenial(),
+    void ensureCameraPermission().then((isGranted) =>
+      isGranted ? setIsPermitted(true) : handleDenial(),
     );
   }, []);
 

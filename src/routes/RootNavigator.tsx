@@ -34,7 +34,12 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="StaffEvents" component={StaffEventsScreen} />
         <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
         <Stack.Screen name="InvoiceView" component={InvoiceViewScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen
+          name="Report"
+          component={ReportScreen}
+          // The full-width back gesture of iOS 26 would compete with the table's column swipe.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useErrorAnnouncement } from '../../hooks/useErrorAnnouncement';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Column } from '../layout/Stack';
@@ -19,6 +20,7 @@ export function FormField({
   error,
   children,
 }: PropsWithChildren<FormFieldProps>): ReactElement {
+  useErrorAnnouncement(error);
   return (
     <Column gap="sm">
       {!isLabelHidden && (

@@ -47,7 +47,11 @@ export function ScannerModal({
   }
 
   return (
-    <AppModal onRequestClose={onClose}>
+    <AppModal
+      // A denied permission closes the modal at once, which iOS can ignore during a transition.
+      animationType="none"
+      onRequestClose={onClose}
+    >
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <View style={[StyleSheet.absoluteFill, styles.camera]}>

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Announces `message` with VoiceOver, because `aria-live` has an effect only on Android. */
+export function useErrorAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message !== undefined && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+}
