@@ -26,13 +26,20 @@ function sendWithRefresh(request: ApiRequest): AppThunk<Promise<ApiResult>> {
 function executeRequest(request: ApiRequest, queryKey?: string): AppThunk<Promise<ApiResult>> {
   return async (dispatch, getState) => {
     const namespace = selectCacheNamespace(getState());
+    const wasOffline = getState().connection.isOffline;
     const result = await dispatch(sendWithRefresh(request));
     if (namespace !== selectCacheNamespace(getState())) {
       // The response belongs to a user or business that is no longer active.
       return { error: { kind: 'unauthorized', code: null } };
     }
-    dispatch(connectionChanged({ isOffline: result.error?.kind === 'network' }));
-    if (result.error?.code === 'forbidden') {
+    const isOffline = result.error?.kind === 'network';
+    // A request that predates the outage does not end it. Reconnecting refetches every query, so
+    // one failing route among working ones would otherwise cause a request loop.
+    if (isOffline || wasOffline) {
+      dispatch(connectionChanged({ isOffline }));
+    }
+    // `accessDenied` refetches the permissions, so their own 403 must not dispatch it.
+    if (result.error?.code === 'forbidden' && request.url !== '/permissions') {
       dispatch(accessDenied());
     }
     const isFirstPage = !request.params?.cursor;
@@ -59,6 +66,8 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError, EndpointOptions> = (
 
 export const baseApi = createApi({
   baseQuery,
+  // The default defers every invalidation until no request is pending, including a report run.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: FRESH_DATA_MAX_AGE_SECONDS,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { buildPermissions } from '../../dev/fakeServer/auth';
+import { HttpError } from '../../dev/fakeServer/types';
 import { pressControl, renderApp } from '../../dev/testing/renderApp';
 
 describe('a 403 after a permission was removed', () => {
@@ -26,4 +27,18 @@ describe('a 403 after a permission was removed', () => {
       expect.stringContaining('getSummary'),
     );
   });
+});
+
+it('does not refetch the permissions after their own 403', async () => {
+  const { server } = await renderApp();
+  server.setFailure(403, 'GET /summary');
+  server.setHandler(
+    'GET /permissions',
+    () =>
+      new Promise((_resolve, reject) => setTimeout(reject, 10, new HttpError(403, 'forbidden'))),
+  );
+
+  await pressControl('radio', 'Week');
+
+  expect(server.listRequests('GET /permissions')).toHaveLength(2);
 });

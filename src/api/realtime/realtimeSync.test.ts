@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildPermissions, buildTokens } from '../../../dev/fakeServer/auth';
 import { aoiCoffee, harbourKitchen } from '../../../dev/fakeServer/businesses';
 import { auditEvents, buildEvent, createEventsRoutes } from '../../../dev/fakeServer/events';
-import type { FakeServer } from '../../../dev/fakeServer/FakeServer';
+import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { buildOpenTable, buildTableEvent, kitchenTotals } from '../../../dev/fakeServer/live';
 import { replaceRoutes } from '../../../dev/fakeServer/replaceRoutes';
 import { daySummary } from '../../../dev/fakeServer/sales';
@@ -36,6 +36,17 @@ describe('while connected', () => {
 
   it('shows a new sale on the Dashboard', async () => {
     const { server, emitEvent } = await renderConnectedApp();
+    server.setHandler('GET /summary', () => ({ ...daySummary, receiptCount: 413 }));
+
+    await emitEvent(SALES_UPDATE);
+
+    expect(screen.getByLabelText('Receipts: 413')).toBeOnTheScreen();
+  });
+
+  it('shows a new sale while an unrelated request is pending', async () => {
+    const server = new FakeServer();
+    server.setFailure('hang', 'GET /documents/pending-count');
+    const { emitEvent } = await renderConnectedApp({ server });
     server.setHandler('GET /summary', () => ({ ...daySummary, receiptCount: 413 }));
 
     await emitEvent(SALES_UPDATE);
