@@ -59,5 +59,5 @@ test('a supervisor sees only their own branch', async ({ page }) => {
 
   await openTab(page, 'Branches');
 
-  await expect(page.getByRole('row')).toHaveText([/^Harbour Kitchen/, /^All branches/]);
+  await expect(page.getByRole('row')).toHaveText([/^Harbour Kitchen/]);
 });

@@ -47,6 +47,15 @@ export function buildPermissions(codes: PermissionCode[]): PermissionPage {
   return { items: codes.map((code) => ({ code, branchIds, allBranches: true })), nextCursor: null };
 }
 
+/** Grants `code` for the branch `branchId` only, and every other permission for all branches. */
+export function buildRestrictedPermissions(code: PermissionCode, branchId: string): PermissionPage {
+  const { items } = buildPermissions(ALL_PERMISSIONS.filter((otherCode) => otherCode !== code));
+  return {
+    items: [...items, { code, branchIds: [branchId], allBranches: false }],
+    nextCursor: null,
+  };
+}
+
 export function createAuthRoutes(): RouteTable {
   return {
     'POST /auth/login': ({ body }): LoginResponse => {

@@ -98,7 +98,7 @@ const summaries: Record<Period, SalesSummary> = {
   },
 };
 
-const branchSummaries: BranchSummaryPage = {
+export const branchSummaries: BranchSummaryPage = {
   period: 'day',
   from: FIXTURE_DATE,
   to: FIXTURE_DATE,

@@ -18,3 +18,14 @@ export function usePermission(code: PermissionCode): Permission | undefined {
     state.session.permissions?.find((permission) => permission.code === code),
   );
 }
+
+/** Returns a function that checks whether the user holds all `codes` for a branch. */
+export function useBranchCheck(...codes: PermissionCode[]): (branchId: string) => boolean {
+  const permissions = useAppSelector((state) => state.session.permissions) ?? [];
+  return (branchId) => {
+    const grantedCodes = permissions
+      .filter(({ allBranches, branchIds }) => allBranches || branchIds.includes(branchId))
+      .map(({ code }) => code);
+    return codes.every((code) => grantedCodes.includes(code));
+  };
+}

@@ -5,6 +5,10 @@ export async function readJson<Value>(key: string): Promise<Value | null> {
   return json === null ? null : (JSON.parse(json) as Value);
 }
 
+export async function readJsonList<Item>(key: string): Promise<Item[]> {
+  return (await readJson<Item[]>(key)) ?? [];
+}
+
 export function writeJson(key: string, value: unknown): Promise<void> {
   return AsyncStorage.setItem(key, JSON.stringify(value));
 }

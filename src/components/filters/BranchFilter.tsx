@@ -7,15 +7,19 @@ import { useBranches } from '../../hooks/useBranches';
 import { BranchIcon } from '../../theme/icons';
 
 interface BranchFilterProps {
-  permission: PermissionCode;
+  /** A branch is listed if the user holds all of these for it. */
+  permissions: PermissionCode[];
   /** Null selects all permitted branches. */
   value: string | null;
   onChange: (branchId: string | null) => void;
 }
 
-export function BranchFilter({ permission, value, onChange }: BranchFilterProps): ReactElement {
+export function BranchFilter({ permissions, value, onChange }: BranchFilterProps): ReactElement {
   const { t } = useTranslation();
-  const branchOptions = useBranches(permission).map(({ id, name }) => ({ value: id, label: name }));
+  const branchOptions = useBranches(...permissions).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
   const options =
     branchOptions.length === 1
       ? branchOptions.map(({ label }) => ({ value, label }))

@@ -112,5 +112,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accent,
   },
-  trailing: { alignItems: 'flex-end', gap: spacing.xxs },
+  trailing: { maxWidth: '50%', alignItems: 'flex-end', gap: spacing.xxs },
 }));

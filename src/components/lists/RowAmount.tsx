@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 export function RowAmount({ amount }: { amount: string }): ReactElement {
   const { formatAmount } = useFormatters();
   return (
-    <AppText weight="semibold" isTabular>
+    <AppText weight="semibold" isTabular fitsOneLine>
       {formatAmount(amount)}
     </AppText>
   );

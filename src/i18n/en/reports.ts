@@ -51,7 +51,7 @@ export const reports = {
   },
   table: {
     rowCount_one: '1 row',
-    rowCount_other: '{{formattedCount}} rows',
+    rowCount_other: '{{count, number}} rows',
     columnPage: 'Columns {{range}} of {{total}}',
     previousColumns: 'Previous columns',
     nextColumns: 'Next columns',

@@ -1,6 +1,7 @@
 import { modelName } from 'expo-device';
 
 import { useLogInMutation } from '../../api/generated';
+import type { MutationState } from '../../components/forms/SubmitButton';
 import { validateEmail, validatePassword } from '../../domain/credentials';
 import {
   type CredentialField,
@@ -13,7 +14,7 @@ import { signedIn } from '../../redux/sessionSlice';
 interface SignInForm {
   email: CredentialField;
   password: CredentialField;
-  mutation: { isLoading: boolean; error?: unknown };
+  mutation: MutationState;
   submitForm: () => Promise<void>;
 }
 

@@ -33,7 +33,7 @@ export function BranchTable({
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const totalRow = { ...total, branchId: 'total', name: t('common.allBranches') };
-  const rows = [...branches, totalRow];
+  const rows = branches.length > 1 ? [...branches, totalRow] : branches;
 
   function getColumnStyle(metric: BranchMetric): { width: number } {
     const contentWidths = rows.map((row) => formatMetric(row, metric).length * CHARACTER_WIDTH);

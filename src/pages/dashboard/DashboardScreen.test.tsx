@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { stationCafe } from '../../../dev/fakeServer/businesses';
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
-import { daySummary } from '../../../dev/fakeServer/sales';
+import { openTill } from '../../../dev/fakeServer/live';
+import { branchSummaries, daySummary } from '../../../dev/fakeServer/sales';
 import {
   advanceTime,
   fillField,
@@ -86,6 +87,16 @@ describe('Overview', () => {
     expect(getLastParams(server)).toEqual({ period: 'day', branchId: stationCafe.id });
   });
 
+  it("hides the previous branch's open-table amount while the new one loads", async () => {
+    const { server } = await renderApp();
+    server.setFailure('hang', 'GET /tables/totals');
+
+    await pressButton('Branch: All branches');
+    await pressControl('radio', 'Station Café');
+
+    expect(screen.getByLabelText('On open tables: —')).toBeOnTheScreen();
+  });
+
   it('steps to the previous period', async () => {
     const { server } = await renderApp();
 
@@ -167,6 +178,33 @@ describe('Branches', () => {
     await pressButton('Sort by Receipts');
 
     expect(screen.getAllByRole('row')[0]).toHaveTextContent(/^Station Café/);
+  });
+
+  it("does not label a single branch's figures as All branches", async () => {
+    const { server } = await renderApp();
+    server.setHandler('GET /summary/branches', () => ({
+      ...branchSummaries,
+      items: branchSummaries.items.slice(0, 1),
+    }));
+
+    await pressControl('tab', 'Branches');
+
+    expect(screen.getByRole('row')).toHaveTextContent(/^Harbour Kitchen/);
+  });
+
+  it('leads to a silent till that the branch filter excludes', async () => {
+    const { server } = await renderApp();
+    server.setHandler('GET /summary/branches', () => ({
+      ...branchSummaries,
+      silentTills: [openTill],
+    }));
+    await pressButton('Branch: All branches');
+    await pressControl('radio', 'Station Café');
+    await pressControl('tab', 'Branches');
+
+    await pressButton(/Till 1 at Harbour Kitchen is not reporting/);
+
+    expect(screen.getByText('Till 1')).toBeOnTheScreen();
   });
 
   it('stands beside the overview on a tablet', async () => {

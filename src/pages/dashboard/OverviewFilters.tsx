@@ -10,7 +10,7 @@ export function OverviewFilters(): ReactElement {
     <>
       <PeriodSwitch />
       <BranchFilter
-        permission="sales.view"
+        permissions={['sales.view']}
         value={branchId}
         onChange={(value) => changeFilters({ branchId: value })}
       />

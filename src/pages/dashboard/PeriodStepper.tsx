@@ -67,7 +67,7 @@ export function PeriodStepper({ displayed, isCompact }: PeriodStepperProps): Rea
         onPress={picker.open}
         style={styles.label}
       >
-        <AppText variant="secondary" weight="semibold">
+        <AppText variant="secondary" weight="semibold" align="center">
           {label}
         </AppText>
       </ScalePressable>
@@ -96,6 +96,11 @@ export function PeriodStepper({ displayed, isCompact }: PeriodStepperProps): Rea
 
 const styles = StyleSheet.create({
   // Negative margins keep the 44-point touch targets from enlarging the card's title row.
-  stepper: { gap: 0, margin: -spacing.md },
-  label: { minHeight: sizes.touchTarget, justifyContent: 'center', marginHorizontal: -spacing.xs },
+  stepper: { flexShrink: 1, gap: 0, margin: -spacing.md },
+  label: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginHorizontal: -spacing.xs,
+  },
 });

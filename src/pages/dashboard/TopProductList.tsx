@@ -58,7 +58,7 @@ export function TopProductList({
                 </AppText>
               </AppText>
             </Column>
-            <AppText weight="semibold" isTabular>
+            <AppText weight="semibold" isTabular fitsOneLine style={styles.amount}>
               {formatAmount(product.turnover)}
             </AppText>
           </Row>
@@ -69,6 +69,7 @@ export function TopProductList({
 }
 
 const useStyles = createStylesHook((colors) => ({
+  amount: { maxWidth: '50%' },
   rank: {
     minWidth: RANK_SIZE,
     minHeight: RANK_SIZE,

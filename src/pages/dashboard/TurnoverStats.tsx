@@ -15,7 +15,7 @@ export function TurnoverStats({ summary }: { summary: SalesSummary }): ReactElem
   const liveBranchIds = usePermission('live.view')?.branchIds;
   const canViewTables = liveBranchIds && (branchId === null || liveBranchIds.includes(branchId));
   const showsTables = canViewTables && comparedUntil !== null;
-  const { data: tables } = useCachedQuery(
+  const { data: tables, isStale } = useCachedQuery(
     api.endpoints.getTableTotals,
     { branchId },
     { skip: !showsTables },
@@ -26,7 +26,9 @@ export function TurnoverStats({ summary }: { summary: SalesSummary }): ReactElem
     { label: t('dashboard.averageReceipt'), value: formatAmount(summary.averageReceipt) },
   ];
   if (tables && tables.tableCount > 0) {
-    stats.push({ label: t('dashboard.onOpenTables'), value: formatAmount(tables.openAmount) });
+    // A stale amount belongs to the previously selected branch.
+    const value = formatAmount(isStale ? null : tables.openAmount);
+    stats.push({ label: t('dashboard.onOpenTables'), value });
   }
   return <StatRow stats={stats} />;
 }

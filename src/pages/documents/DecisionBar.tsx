@@ -19,6 +19,7 @@ export function DecisionBar({ invoice }: { invoice: DocumentDetail }): ReactElem
   const { t } = useTranslation('translation', { keyPrefix: 'documents.decision' });
   const isOffline = useIsOffline();
   const [openForm, setOpenForm] = useState<'approve' | 'reject' | null>(null);
+  const [reasonText, setReasonText] = useState('');
   const [approveDocument, approval] = useApproveDocumentMutation();
   const [rejectDocument, rejection] = useRejectDocumentMutation();
   const { id, counterparty } = invoice;
@@ -82,6 +83,8 @@ export function DecisionBar({ invoice }: { invoice: DocumentDetail }): ReactElem
       {openForm === 'reject' && (
         <RejectSheet
           invoice={invoice}
+          text={reasonText}
+          onChangeText={setReasonText}
           mutation={rejection}
           onReject={rejectInvoice}
           onClose={() => setOpenForm(null)}

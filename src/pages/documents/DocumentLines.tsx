@@ -31,7 +31,13 @@ function LineRow({ line, document }: { line: DocLine; document: DocumentDetail }
     <ListRow
       title={line.productName}
       subtitle={details.join(' · ')}
-      trailing={lineTotal !== null && <AppText isTabular>{formatAmount(lineTotal)}</AppText>}
+      trailing={
+        lineTotal !== null && (
+          <AppText isTabular fitsOneLine>
+            {formatAmount(lineTotal)}
+          </AppText>
+        )
+      }
     />
   );
 }

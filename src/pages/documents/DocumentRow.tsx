@@ -42,7 +42,7 @@ export function DocumentRow({ document, ...rowProps }: DocumentRowProps): ReactE
       trailing={
         <>
           {total !== null && (
-            <AppText weight="semibold" isTabular>
+            <AppText weight="semibold" isTabular fitsOneLine>
               {formatDocumentAmount(total, document)}
             </AppText>
           )}

@@ -179,6 +179,26 @@ describe('decision', () => {
     expect(screen.queryByRole('button', { name: /^(Approve|Reject)$/ })).not.toBeOnTheScreen();
   });
 
+  it('keeps the reason when the sheet is closed and opened again', async () => {
+    await openPendingInvoice();
+    await pressButton('Reject');
+    fillField('Reason', 'Wrong price');
+
+    await pressButton('Close');
+    await pressButton('Reject');
+
+    expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong price');
+  });
+
+  it('disables Reject invoice when the connection is lost', async () => {
+    const { server } = await openPendingInvoice();
+    server.setFailure('offline');
+
+    await rejectInvoice('Wrong price');
+
+    expect(screen.getByRole('button', { name: 'Reject invoice' })).toBeDisabled();
+  });
+
   it('keeps the reason when the request fails', async () => {
     const { server } = await openPendingInvoice();
     server.setFailure(500);
@@ -230,6 +250,17 @@ describe('upload', () => {
     await pressButton('Choose file');
 
     expect(screen.getByText('Supplier invoice NS-27-0142')).toBeOnTheScreen();
+  });
+
+  it('ignores a second press while the file picker opens', async () => {
+    const pickFile = jest.fn(() => new Promise<null>(() => undefined));
+    await openSubTab('E-invoices', { services: { filePicker: { pickFile } } });
+    await pressButton('Add an e-invoice');
+
+    await pressButton('Choose file');
+    await pressButton('Choose file');
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
   });
 
   it('names the cause of a refused file', async () => {

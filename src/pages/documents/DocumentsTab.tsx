@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentDetailView } from './DocumentDetailView';
@@ -14,7 +14,7 @@ import { GroupedList } from '../../components/lists/GroupedList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { DocumentIcon } from '../../theme/icons';
 
 const STATUSES: DocumentStatus[] = [
@@ -90,19 +90,12 @@ function DocumentList({ kind, selectedId, onSelect }: DocumentListProps): ReactE
 export function DocumentsTab({ kind }: { kind: DocumentKind }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const [selectedId, setSelectedId] = useState<string>();
-  const openScreen = (documentId: string): void =>
-    navigation.navigate('DocumentDetail', { documentId });
+  const [selectedId, selectDocument] = useDetailSelection((documentId: string) =>
+    navigation.navigate('DocumentDetail', { documentId }),
+  );
   return (
     <TwoPane
-      list={
-        <DocumentList
-          kind={kind}
-          selectedId={selectedId}
-          onSelect={isTablet ? setSelectedId : openScreen}
-        />
-      }
+      list={<DocumentList kind={kind} selectedId={selectedId} onSelect={selectDocument} />}
       detail={
         selectedId ? (
           <DocumentDetailView key={selectedId} documentId={selectedId} />

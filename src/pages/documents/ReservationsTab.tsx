@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListFilterBar } from './ListFilterBar';
@@ -16,6 +16,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { formatDateWithWeekday } from '../../domain/dates';
+import { useBranchFilter } from '../../hooks/useBranches';
 import { useToday } from '../../hooks/useClock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReservationIcon } from '../../theme/icons';
@@ -48,7 +49,7 @@ export function ReservationsTab(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const filters = useListFilters<ReservationStatus>('next7Days');
-  const [branchId, setBranchId] = useState<string | null>(null);
+  const [branchId, setBranchId] = useBranchFilter('doc.view');
   const query = usePagedQuery(documentsApi.endpoints.listReservationPages, {
     branchId,
     ...filters.queryArgs,
@@ -68,7 +69,7 @@ export function ReservationsTab(): ReactElement {
         datePresets={DATE_PRESETS}
         searchLabel={t('documents.reservations.search')}
       >
-        <BranchFilter permission="doc.view" value={branchId} onChange={setBranchId} />
+        <BranchFilter permissions={['doc.view']} value={branchId} onChange={setBranchId} />
       </ListFilterBar>
       <QueryBoundary
         query={query}

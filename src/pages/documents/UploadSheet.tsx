@@ -10,6 +10,7 @@ import { Column } from '../../components/layout/Stack';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { type Option, OptionList } from '../../components/sheets/OptionSheet';
 import { useBranches } from '../../hooks/useBranches';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { showSuccessToast } from '../../services/feedback';
 import { useServices } from '../../services/ServicesContext';
 import { UploadIcon } from '../../theme/icons';
@@ -26,6 +27,8 @@ export function UploadSheet({ permission, onClose }: UploadSheetProps): ReactEle
   const { t } = useTranslation();
   const { filePicker } = useServices();
   const openDocument = useOpenDocument();
+  const isOffline = useIsOffline();
+  const [isPicking, setIsPicking] = useState(false);
   const [uploadDocument, mutation] = documentsApi.useUploadDocumentMutation();
   const [branchId, setBranchId] = useState(permission.allBranches ? null : permission.branchIds[0]);
   const options: Option<string | null>[] = [
@@ -34,7 +37,8 @@ export function UploadSheet({ permission, onClose }: UploadSheetProps): ReactEle
   ];
 
   async function pickAndUpload(): Promise<void> {
-    const file = await filePicker.pickFile(INVOICE_MIME_TYPES);
+    setIsPicking(true);
+    const file = await filePicker.pickFile(INVOICE_MIME_TYPES).finally(() => setIsPicking(false));
     if (!file) {
       return;
     }
@@ -61,6 +65,7 @@ export function UploadSheet({ permission, onClose }: UploadSheetProps): ReactEle
           icon={UploadIcon}
           label={t('documents.upload.chooseFile')}
           mutation={mutation}
+          isDisabled={isOffline || isPicking}
           messagesByCode={t('documents.upload.errors', { returnObjects: true })}
           onPress={pickAndUpload}
         />

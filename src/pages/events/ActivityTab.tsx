@@ -10,7 +10,8 @@ import { BranchFilter } from '../../components/filters/BranchFilter';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { TwoPane } from '../../components/layout/TwoPane';
 import { EmptyState } from '../../components/states/EmptyState';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useBranchFilter } from '../../hooks/useBranches';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import type { ActivityParams } from '../../hooks/useOpenEvents';
 import { EventsIcon } from '../../theme/icons';
 
@@ -22,24 +23,23 @@ interface ActivityProps {
 function FilteredActivity({ isTabSelected }: ActivityProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const [branchId, setBranchId] = useState<string | null>(null);
+  const [branchId, setBranchId] = useBranchFilter('event.view');
   const [type, setType] = useState<AuditEventType | null>(null);
-  const [selectedEventId, setSelectedEventId] = useState<string>();
+  const [selectedEventId, selectEvent] = useDetailSelection((eventId: string) =>
+    navigation.navigate('EventDetail', { eventId }),
+  );
 
   const list = (
     <>
       <FilterBar>
-        <BranchFilter permission="event.view" value={branchId} onChange={setBranchId} />
+        <BranchFilter permissions={['event.view']} value={branchId} onChange={setBranchId} />
         <TypeFilter value={type} onChange={setType} />
       </FilterBar>
       {isTabSelected && (
         <EventList
           filters={{ branchId, type }}
           selectedEventId={selectedEventId}
-          onSelect={(eventId) =>
-            isTablet ? setSelectedEventId(eventId) : navigation.navigate('EventDetail', { eventId })
-          }
+          onSelect={selectEvent}
         />
       )}
     </>

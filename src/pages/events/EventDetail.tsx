@@ -17,8 +17,8 @@ import { AmountHeader } from '../../components/receipts/AmountHeader';
 import { ReceiptLines } from '../../components/receipts/ReceiptLines';
 import { ReceiptSkeleton } from '../../components/receipts/ReceiptSkeleton';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
-import { useBranchPermission } from '../../hooks/useBranchPermission';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useBranchCheck } from '../../hooks/usePermissions';
 import { ClockIcon, MessageIcon } from '../../theme/icons';
 
 function EventSummary({ event }: { event: AuditEventDetail }): ReactElement {
@@ -51,7 +51,7 @@ export function EventDetail({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormatters();
   const query = useEventDetail(eventId);
-  const canSendMessage = useBranchPermission('message.send', query.data?.branchId ?? null);
+  const canMessageBranch = useBranchCheck('message.send');
   return (
     <DetailFrame
       title={query.data ? t(`events.types.${query.data.type}`) : t('events.detail.title')}
@@ -73,7 +73,7 @@ export function EventDetail({ eventId }: { eventId: string }): ReactElement {
                 <Notice tone="info" icon={ClockIcon} message={t('events.detail.receiptPending')} />
               )}
             </ScrollPage>
-            {canSendMessage && (
+            {canMessageBranch(event.branchId) && (
               <ActionBar>
                 <Button
                   isFlexible

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildRestrictedPermissions } from '../../../dev/fakeServer/auth';
 import {
   buildEvent,
   buildEventPage,
@@ -8,6 +9,7 @@ import {
 } from '../../../dev/fakeServer/events';
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { replaceRoutes } from '../../../dev/fakeServer/replaceRoutes';
+import { changeAppState } from '../../../dev/testing/appState';
 import {
   advanceTime,
   flushRequests,
@@ -102,6 +104,18 @@ describe('Activity', () => {
     await selectFilter(chip, option);
 
     expect(screen.getByRole('button', { name: /Receipt #/ })).toHaveTextContent(expectedReceipt);
+  });
+
+  it('drops the filter of a branch that is no longer permitted', async () => {
+    const { server } = await renderEvents();
+    await selectFilter(/^Branch:/, 'Harbour Kitchen');
+    server.setHandler('GET /permissions', () =>
+      buildRestrictedPermissions('event.view', 'branch-cafe'),
+    );
+
+    await changeAppState('active');
+
+    expect(screen.getByRole('button', { name: /SC-48110/ })).toBeOnTheScreen();
   });
 
   it('loads the next page at the end of the list', async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StaffEvents } from './StaffEvents';
@@ -17,7 +17,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useBranchFilter } from '../../hooks/useBranches';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { PersonIcon, StaffIcon } from '../../theme/icons';
 
 /** A person who works in several branches has one row for each. */
@@ -26,28 +27,21 @@ type StaffRow = StaffActivity & { id: string };
 export function StaffTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const [branchId, setBranchId] = useState<string | null>(null);
-  const [selectedRowId, setSelectedRowId] = useState<string>();
+  const [branchId, setBranchId] = useBranchFilter('event.view');
+  const [selection, selectRow] = useDetailSelection((row: StaffRow) =>
+    navigation.navigate('StaffEvents', pick(row, 'staffId', 'name', 'branchId', 'branchName')),
+  );
   const query = useCachedQuery(api.endpoints.listStaffActivity, { branchId });
   const rows = (query.data?.items ?? []).map((item) => ({
     ...item,
     id: `${item.branchId}:${item.staffId}`,
   }));
-  const selectedRow = rows.find((row) => row.id === selectedRowId);
-
-  function selectRow(row: StaffRow): void {
-    if (isTablet) {
-      setSelectedRowId(row.id);
-    } else {
-      navigation.navigate('StaffEvents', pick(row, 'staffId', 'name', 'branchId', 'branchName'));
-    }
-  }
+  const selectedRow = rows.find((row) => row.id === selection?.id);
 
   const list = (
     <>
       <FilterBar>
-        <BranchFilter permission="event.view" value={branchId} onChange={setBranchId} />
+        <BranchFilter permissions={['event.view']} value={branchId} onChange={setBranchId} />
       </FilterBar>
       <QueryBoundary
         query={query}
@@ -72,7 +66,7 @@ export function StaffTab(): ReactElement {
                 subtitle={`${row.branchName} · ${t('live.receipt.count', { count: row.receiptCount })}`}
                 footer={<StaffRates activity={row} minReceiptCount={minReceiptCount} />}
                 hasChevron
-                isSelected={row.id === selectedRowId}
+                isSelected={row.id === selection?.id}
                 onPress={() => selectRow(row)}
               />
             )}

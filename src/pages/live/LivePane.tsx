@@ -22,7 +22,7 @@ export function LivePane({ filters, detail, children }: LivePaneProps): ReactEle
     <>
       <FilterBar>
         <BranchFilter
-          permission="live.view"
+          permissions={['live.view']}
           value={selectedBranchId}
           onChange={(branchId) => dispatch(filtersChanged({ branchId }))}
         />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LivePane } from './LivePane';
@@ -17,7 +17,7 @@ import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { StatRow } from '../../components/StatRow';
 import { formatNumber } from '../../domain/numbers';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { i18n } from '../../i18n';
 import { ReceiptIcon, TakeawayIcon } from '../../theme/icons';
 
@@ -50,18 +50,11 @@ function TakeawaySummary({ orders }: { orders: TakeawayOrder[] }): ReactElement 
 export function TakeawayTab(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
   const query = useCachedQuery(api.endpoints.listTakeawayOrders, { branchId: useLiveBranchId() });
-  const [selectedOrderId, setSelectedOrderId] = useState<string>();
-  const selectedOrder = query.data?.items.find((order) => order.id === selectedOrderId);
-
-  function selectOrder(order: TakeawayOrder): void {
-    if (isTablet) {
-      setSelectedOrderId(order.id);
-    } else {
-      navigation.navigate('ReceiptDetail', buildReceiptParams(order));
-    }
-  }
+  const [selection, selectOrder] = useDetailSelection((order: TakeawayOrder) =>
+    navigation.navigate('ReceiptDetail', buildReceiptParams(order)),
+  );
+  const selectedOrder = query.data?.items.find((order) => order.id === selection?.id);
 
   return (
     <LivePane
@@ -90,7 +83,7 @@ export function TakeawayTab(): ReactElement {
             renderRow={(order) => (
               <TakeawayRow
                 order={order}
-                isSelected={order.id === selectedOrderId}
+                isSelected={order.id === selection?.id}
                 onPress={() => selectOrder(order)}
               />
             )}

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import type { ReceiptDetailParams } from './ReceiptDetailScreen';
 import { useLiveBranchId } from './useLiveBranchId';
 import { api, type TablePage, type TableState, useGetTableTotalsQuery } from '../../api/generated';
 import type { QueryView } from '../../api/queryView';
 import { useCachedQuery } from '../../api/useCachedQuery';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 
 export function isTableOccupied(table: TableState): boolean {
   return table.receiptIds.length > 0;
@@ -34,14 +34,10 @@ export function useTableSelection(): {
   selectTable: (table: TableState) => void;
 } {
   const navigation = useNavigation();
-  const isTablet = useIsTablet();
-  const [selectedTableId, setSelectedTableId] = useState<string>();
-  const selectTable = useCallback(
-    (table: TableState) =>
-      isTablet
-        ? setSelectedTableId(table.id)
-        : navigation.navigate('ReceiptDetail', buildReceiptParams(table)),
-    [isTablet, navigation],
+  const openReceipts = useCallback(
+    (table: TableState) => navigation.navigate('ReceiptDetail', buildReceiptParams(table)),
+    [navigation],
   );
-  return { selectedTableId, selectTable };
+  const [selection, selectTable] = useDetailSelection(openReceipts);
+  return { selectedTableId: selection?.id, selectTable };
 }

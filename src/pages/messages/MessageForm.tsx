@@ -7,12 +7,11 @@ import { RecipientField } from './RecipientField';
 import { MAX_TEXT_LENGTH, type MessageFormState } from './useMessageForm';
 import type { MessageTargetType } from '../../api/generated';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { Column } from '../../components/layout/Stack';
-import { Notice } from '../../components/Notice';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SendIcon } from '../../theme/icons';
 import { sizes } from '../../theme/metrics';
@@ -62,14 +61,12 @@ export function MessageForm({ form }: { form: MessageFormState }): ReactElement 
           {t('messages.counter', counter)}
         </AppText>
       </Column>
-      {form.sendError !== undefined && (
-        <Notice message={form.sendError} detail={t('messages.sendFailed')} />
-      )}
-      <Button
+      <SubmitButton
         icon={SendIcon}
         label={t('messages.send')}
         isDisabled={isOffline || form.isTextTooLong}
-        isLoading={form.isSending}
+        mutation={form.mutation}
+        errorDetail={t('messages.sendFailed')}
         onPress={form.submitMessage}
       />
       {isOffline && (

@@ -1,20 +1,18 @@
 import deburr from 'lodash/deburr';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { MessageFormState } from './useMessageForm';
 import { api, type StaffItem } from '../../api/generated';
 import { useCachedQuery } from '../../api/useCachedQuery';
-import { SearchField } from '../../components/forms/SearchField';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { type Option, OptionList, OptionSheet } from '../../components/sheets/OptionSheet';
+import { SheetSearchField } from '../../components/sheets/SheetSearchField';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
 import { useBranches } from '../../hooks/useBranches';
 import { StaffIcon } from '../../theme/icons';
-import { spacing } from '../../theme/metrics';
 
 interface SheetProps {
   value: string | null;
@@ -52,14 +50,11 @@ function StaffSheet({ value, onChange, onClose }: SheetProps): ReactElement {
 
   return (
     <BottomSheet title={t('messages.recipients.user')} hasList onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          isOnPage={false}
-          label={t('messages.searchStaff')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
+      <SheetSearchField
+        label={t('messages.searchStaff')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {options.length > 0 ? (
         <OptionList options={options} value={value} onChange={selectStaffMember} />
       ) : (
@@ -92,7 +87,3 @@ export function RecipientSheet({ form }: { form: MessageFormState }): ReactEleme
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-});

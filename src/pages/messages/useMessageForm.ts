@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import type { MessagesParams } from './MessagesScreen';
-import { getErrorMessage } from '../../api/errors';
 import { type MessageRequest, useSendMessageMutation } from '../../api/generated';
+import type { MutationState } from '../../components/forms/SubmitButton';
 import { type Disclosure, useDisclosure } from '../../hooks/useDisclosure';
 import { playErrorHaptic, showSuccessToast } from '../../services/feedback';
 
@@ -24,18 +24,16 @@ export interface MessageFormState {
   isTextTooLong: boolean;
   textError: string | undefined;
   targetError: string | undefined;
-  sendError: string | undefined;
-  isSending: boolean;
+  mutation: MutationState;
   submitMessage: () => Promise<void>;
 }
 
 /** Returns a function that sends a draft. Retrying the same draft reuses its idempotency key. */
 function useIdempotentSend(): {
   sendDraft: (draft: MessageDraft) => Promise<boolean>;
-  isSending: boolean;
-  sendError: string | undefined;
+  mutation: MutationState;
 } {
-  const [sendMessage, { isLoading, error }] = useSendMessageMutation();
+  const [sendMessage, mutation] = useSendMessageMutation();
   const unconfirmedRef = useRef<{ draft: MessageDraft; idempotencyKey: string } | null>(null);
 
   async function sendDraft(draft: MessageDraft): Promise<boolean> {
@@ -51,12 +49,12 @@ function useIdempotentSend(): {
     return true;
   }
 
-  return { sendDraft, isSending: isLoading, sendError: error && getErrorMessage(error) };
+  return { sendDraft, mutation };
 }
 
 export function useMessageForm(params: MessagesParams): MessageFormState {
   const { t } = useTranslation();
-  const { sendDraft, ...sendState } = useIdempotentSend();
+  const { sendDraft, mutation } = useIdempotentSend();
   const recipientSheet = useDisclosure();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -86,8 +84,11 @@ export function useMessageForm(params: MessagesParams): MessageFormState {
   async function submitMessage(): Promise<void> {
     setWasSubmitted(true);
     const isValid = !emptyTextError && !isTextTooLong && !targetError;
-    if (!isValid || !(await sendDraft({ ...draft, text }))) {
+    if (!isValid) {
       playErrorHaptic();
+      return;
+    }
+    if (!(await sendDraft({ ...draft, text }))) {
       return;
     }
     Keyboard.dismiss();
@@ -98,7 +99,7 @@ export function useMessageForm(params: MessagesParams): MessageFormState {
   }
 
   return {
-    ...sendState,
+    mutation,
     draft,
     updateDraft,
     recipientSheet,

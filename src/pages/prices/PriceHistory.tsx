@@ -48,7 +48,10 @@ function HistoryAction({ record, changes }: HistoryActionProps): ReactElement {
 export function PriceHistory({ changes }: { changes: PriceChanges }): ReactElement {
   const { t } = useTranslation();
   const { formatAmount, formatRecentTime } = useFormatters();
-  const latestRecords = uniqBy(changes.history, (record) => record.productId);
+  // Only a product's latest change has an action, and a price of 0 cannot be restored.
+  const actionableRecords = uniqBy(changes.history, (record) => record.productId).filter(
+    ({ status, oldPrice }) => status !== 'applied' || Number(oldPrice) > 0,
+  );
   return (
     <ListGroup title={t('prices.history.title')}>
       {changes.history.map((record) => (
@@ -62,7 +65,7 @@ export function PriceHistory({ changes }: { changes: PriceChanges }): ReactEleme
                 label={t(`prices.history.statuses.${record.status}`)}
                 tone={STATUS_TONES[record.status]}
               />
-              {latestRecords.includes(record) && (
+              {actionableRecords.includes(record) && (
                 <HistoryAction record={record} changes={changes} />
               )}
             </>

@@ -233,6 +233,18 @@ describe('recent changes', () => {
     });
   });
 
+  it('offers no Undo to a price of 0', async () => {
+    const server = await openPriceUpdate();
+    server.setHandler('GET /products', () => ({ items: [{ ...oliveOil, price: '0.00' }] }));
+    await typeLookup(BARCODE);
+
+    await savePrice('10.90');
+    await pressButton('Change');
+
+    expect(screen.getByText('Applied')).toBeOnTheScreen();
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
   it('keeps the last 20 changes across a restart', async () => {
     await openScannedProduct();
     for (const cents of range(10, 31)) {

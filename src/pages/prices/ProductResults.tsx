@@ -8,10 +8,10 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ListGroup } from '../../components/lists/ListGroup';
 import { ListRow } from '../../components/lists/ListRow';
+import { RowAmount } from '../../components/lists/RowAmount';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../components/states/Skeleton';
-import { formatCurrency } from '../../domain/numbers';
 import { SearchIcon } from '../../theme/icons';
 
 const MAX_RESULT_COUNT = 20;
@@ -37,12 +37,12 @@ function ProductList({ page, onSelect }: ProductListProps): ReactElement {
   return (
     <>
       <ListGroup>
-        {page.items.map(({ id, name, category, price, currency }) => (
+        {page.items.map(({ id, name, category, price }) => (
           <ListRow
             key={id}
             title={name}
             subtitle={category ?? undefined}
-            trailing={<AppText weight="semibold">{formatCurrency(price, currency)}</AppText>}
+            trailing={<RowAmount amount={price} />}
             hasChevron
             onPress={() => onSelect(id)}
           />

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../redux/hooks';
 import { selectCacheNamespace } from '../../redux/sessionSlice';
 import { showSuccessToast } from '../../services/feedback';
-import { readJson, writeJson } from '../../services/jsonStorage';
+import { readJsonList, writeJson } from '../../services/jsonStorage';
 
 const MAX_HISTORY_LENGTH = 20;
 
@@ -44,11 +44,13 @@ export function usePriceChanges(): PriceChanges {
   const [isSaving, setIsSaving] = useState(false);
 
   useEffect(() => {
-    void loadHistory(storageKey).then(setHistory);
+    void readJsonList<PriceChangeRecord>(storageKey).then(setHistory);
   }, [storageKey]);
 
   async function recordChange(record: PriceChangeRecord): Promise<void> {
-    const otherRecords = (await loadHistory(storageKey)).filter(({ id }) => id !== record.id);
+    const otherRecords = (await readJsonList<PriceChangeRecord>(storageKey)).filter(
+      ({ id }) => id !== record.id,
+    );
     const records = [record, ...otherRecords].slice(0, MAX_HISTORY_LENGTH);
     setHistory(records);
     await writeJson(storageKey, records);
@@ -78,8 +80,4 @@ export function usePriceChanges(): PriceChanges {
   }
 
   return { history, isSaving, savePrice };
-}
-
-async function loadHistory(storageKey: string): Promise<PriceChangeRecord[]> {
-  return (await readJson<PriceChangeRecord[]>(storageKey)) ?? [];
 }

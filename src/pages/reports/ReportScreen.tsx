@@ -1,8 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DEFAULT_SCOPE } from './form/useReportForm';
 import { ReportDetail } from './ReportDetail';
 import { ResultSkeleton } from './result/ResultSkeleton';
 import { api } from '../../api/generated';
@@ -16,11 +15,10 @@ export type ReportParams = { reportId: string };
 
 export function ReportScreen({ route }: StaticScreenProps<ReportParams>): ReactElement {
   const { t } = useTranslation();
-  const [scope, setScope] = useState(DEFAULT_SCOPE);
   const catalogQuery = useCachedQuery(api.endpoints.listReports, undefined);
   const report = catalogQuery.data?.items.find(({ id }) => id === route.params.reportId);
   if (report) {
-    return <ReportDetail report={report} scope={scope} onScopeChange={setScope} />;
+    return <ReportDetail report={report} />;
   }
   return (
     <DetailFrame title={t('reports.report')}>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTokens } from '../../../dev/fakeServer/auth';
+import { buildRestrictedPermissions, buildTokens } from '../../../dev/fakeServer/auth';
 import { harbourGroup } from '../../../dev/fakeServer/businesses';
 import { FakeServer } from '../../../dev/fakeServer/FakeServer';
 import { salesByDay } from '../../../dev/fakeServer/reports';
@@ -77,6 +77,62 @@ describe('the report catalog', () => {
     await pressButton('Try again');
 
     expect(screen.getByText('Sales by day')).toBeOnTheScreen();
+  });
+});
+
+it('keeps the dates for the next report on a phone', async () => {
+  await openCatalog();
+  await pressButton(/Top products/);
+  await pressButton('Dates: Last 30 days');
+  await pressControl('radio', 'Last month');
+  await pressButton('Back');
+
+  await pressButton(/Sales by day/);
+
+  expect(screen.getByRole('button', { name: 'Dates: Last month' })).toBeOnTheScreen();
+});
+
+describe('with profit.view for fewer branches than report.run', () => {
+  function openRestrictedCatalog() {
+    const server = new FakeServer();
+    const profitReport = {
+      ...salesByDay,
+      id: 'profit-and-loss',
+      title: 'Profit and loss',
+      category: 'profit_loss',
+    };
+    server.setHandler('GET /reports', () => ({
+      items: [salesByDay, profitReport],
+      nextCursor: null,
+    }));
+    server.setHandler('GET /permissions', () =>
+      buildRestrictedPermissions('profit.view', 'branch-kitchen'),
+    );
+    return openCatalog({ server });
+  }
+
+  it('offers only those branches in a profit report', async () => {
+    await openRestrictedCatalog();
+    await pressButton(/Profit and loss/);
+
+    await pressButton(/^Branch:/);
+
+    expect(screen.getByRole('radio')).toHaveTextContent('Harbour Kitchen');
+  });
+
+  it('does not carry another branch over to a profit report', async () => {
+    const server = await openRestrictedCatalog();
+    await pressButton(/Sales by day/);
+    await pressButton(/^Branch:/);
+    await pressControl('radio', 'Station Café');
+    await pressButton('Back');
+
+    await pressButton(/Profit and loss/);
+
+    expect(server.listRequests('POST /reports/:id/runs').at(-1)).toMatchObject({
+      params: { id: 'profit-and-loss' },
+      body: { branchId: null },
+    });
   });
 });
 

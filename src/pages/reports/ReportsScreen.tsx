@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReportCatalog } from './catalog/ReportCatalog';
-import { DEFAULT_SCOPE } from './form/useReportForm';
 import { ReportDetail } from './ReportDetail';
 import { api, type ReportDef } from '../../api/generated';
 import { useCachedQuery } from '../../api/useCachedQuery';
@@ -13,16 +12,15 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { QueryBoundary } from '../../components/states/QueryBoundary';
 import { ListSkeleton, Skeleton } from '../../components/states/Skeleton';
 import { useBusiness } from '../../hooks/useBusiness';
-import { useIsTablet } from '../../hooks/useIsTablet';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { ReportsIcon } from '../../theme/icons';
 import { radii, sizes } from '../../theme/metrics';
 
-/** A tablet's detail pane. The dates and the branch carry over to the next selected report. */
+/** A tablet's detail pane. */
 function ReportPane({ report }: { report: ReportDef | undefined }): ReactElement {
   const { t } = useTranslation();
-  const [scope, setScope] = useState(DEFAULT_SCOPE);
   return report ? (
-    <ReportDetail key={report.id} report={report} scope={scope} onScopeChange={setScope} />
+    <ReportDetail key={report.id} report={report} />
   ) : (
     <EmptyState
       icon={ReportsIcon}
@@ -36,10 +34,10 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
-  const isTablet = useIsTablet();
   const catalogQuery = useCachedQuery(api.endpoints.listReports, undefined);
-  const [selectedId, setSelectedId] = useState<string>();
-  const openReport = (reportId: string): void => navigation.navigate('Report', { reportId });
+  const [selectedId, selectReport] = useDetailSelection((reportId: string) =>
+    navigation.navigate('Report', { reportId }),
+  );
   return (
     <Screen title={t('navigation.Reports')} subtitle={business.name}>
       <QueryBoundary
@@ -59,7 +57,7 @@ export function ReportsScreen(): ReactElement {
               <ReportCatalog
                 reports={items}
                 selectedId={selectedId}
-                onSelect={isTablet ? setSelectedId : openReport}
+                onSelect={selectReport}
                 onRefresh={catalogQuery.refetch}
               />
             }

@@ -1,10 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getErrorMessage } from '../../api/errors';
+import {
+  type NotificationSettings,
+  useUpdateNotificationSettingsMutation,
+} from '../../api/generated';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/forms/TextField';
 import { Row } from '../../components/layout/Stack';
 import { ListRow } from '../../components/lists/ListRow';
+import { Notice } from '../../components/Notice';
 import { BottomSheet } from '../../components/sheets/BottomSheet';
 import { parsePrice } from '../../domain/prices';
 import { useBusiness } from '../../hooks/useBusiness';
@@ -14,32 +20,32 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { AlertIcon } from '../../theme/icons';
 
 interface AlertProps {
-  /** Null while the alert is off. */
-  amount: string | null;
-  onChange: (amount: string | null) => unknown;
+  settings: NotificationSettings;
 }
 
-function AlertSheet({
-  amount,
-  onChange,
-  onClose,
-}: AlertProps & { onClose: () => void }): ReactElement {
+function AlertSheet({ settings, onClose }: AlertProps & { onClose: () => void }): ReactElement {
+  const amount = settings.cancellationAlertAmount;
   const { t } = useTranslation();
   const { currency, currencyDecimals } = useBusiness();
   const isOffline = useIsOffline();
+  const [updateSettings, { error, isLoading }] = useUpdateNotificationSettingsMutation();
   const [text, setText] = useState(amount ?? '');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const parsedAmount = parsePrice(text, currencyDecimals).price;
 
-  function applyAmount(newAmount: string | null): void {
-    onClose();
-    onChange(newAmount);
+  async function saveAmount(cancellationAlertAmount: string | null): Promise<void> {
+    const result = await updateSettings({
+      notificationSettings: { ...settings, cancellationAlertAmount },
+    });
+    if (!result.error) {
+      onClose();
+    }
   }
 
   function submitForm(): void {
     setWasSubmitted(true);
-    if (parsedAmount) {
-      applyAmount(parsedAmount);
+    if (parsedAmount && !isLoading) {
+      void saveAmount(parsedAmount);
     }
   }
 
@@ -57,20 +63,22 @@ function AlertSheet({
         onChangeText={setText}
         onSubmitEditing={submitForm}
       />
+      {error !== undefined && <Notice message={getErrorMessage(error)} />}
       <Row>
         {amount !== null && (
           <Button
             isFlexible
             variant="outlined"
             label={t('settings.mail.turnOff')}
-            isDisabled={isOffline}
-            onPress={() => applyAmount(null)}
+            isDisabled={isOffline || isLoading}
+            onPress={() => saveAmount(null)}
           />
         )}
         <Button
           isFlexible
           label={t('settings.mail.save')}
           isDisabled={isOffline}
+          isLoading={isLoading}
           onPress={submitForm}
         />
       </Row>
@@ -78,7 +86,8 @@ function AlertSheet({
   );
 }
 
-export function CancellationAlertRow({ amount, onChange }: AlertProps): ReactElement {
+export function CancellationAlertRow({ settings }: AlertProps): ReactElement {
+  const amount = settings.cancellationAlertAmount;
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const sheet = useDisclosure();
@@ -95,7 +104,7 @@ export function CancellationAlertRow({ amount, onChange }: AlertProps): ReactEle
         hasChevron
         onPress={sheet.open}
       />
-      {sheet.isOpen && <AlertSheet amount={amount} onChange={onChange} onClose={sheet.close} />}
+      {sheet.isOpen && <AlertSheet settings={settings} onClose={sheet.close} />}
     </>
   );
 }

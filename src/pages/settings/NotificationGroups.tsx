@@ -57,14 +57,7 @@ export function NotificationGroups(): ReactElement {
                   onChange={(dailySummary) => saveSettings({ ...settings, dailySummary })}
                 />
               )}
-              {canViewEvents && (
-                <CancellationAlertRow
-                  amount={settings.cancellationAlertAmount}
-                  onChange={(cancellationAlertAmount) =>
-                    saveSettings({ ...settings, cancellationAlertAmount })
-                  }
-                />
-              )}
+              {canViewEvents && <CancellationAlertRow settings={settings} />}
             </ListGroup>
           )}
         </>

@@ -82,6 +82,17 @@ describe('notifications', () => {
     expect(screen.getByRole('switch', { name: 'Discounts' })).toBeChecked();
   });
 
+  it('keeps the typed alert amount when saving fails', async () => {
+    const { server } = await openSettings();
+    server.setFailure(500, UPDATE_ROUTE);
+    await pressButton(/Large cancellations/);
+    fillField('Cancellations above (EUR)', '75');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Cancellations above (EUR)')).toHaveDisplayValue('75');
+  });
+
   it('saves the amount of the cancellation alert', async () => {
     await openSettings();
     await pressButton(/Large cancellations/);

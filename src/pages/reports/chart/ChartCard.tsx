@@ -12,7 +12,7 @@ import type { CellFormatter } from '../result/cellFormat';
 import { useCellFormatter } from '../result/useCellFormatter';
 
 const MAX_RANKING_LENGTH = 5;
-// More bars than this are too thin to tell apart on a phone, so they become a line.
+// A bar chart with more positions is drawn as a line, because its bars would be too narrow.
 const MAX_BAR_COUNT = 45;
 
 function buildChartTitle({ result: { columns }, chart }: ChartProps): string {

@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { PickerParam, ReportForm } from './useReportForm';
 import { reportsApi } from '../../../api/reports';
 import { usePagedQuery } from '../../../api/usePagedQuery';
-import { SearchField } from '../../../components/forms/SearchField';
 import { BottomSheet } from '../../../components/sheets/BottomSheet';
 import { OptionList } from '../../../components/sheets/OptionSheet';
+import { SheetSearchField } from '../../../components/sheets/SheetSearchField';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryBoundary } from '../../../components/states/QueryBoundary';
 import { ListSkeleton } from '../../../components/states/Skeleton';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { SearchIcon } from '../../../theme/icons';
-import { spacing } from '../../../theme/metrics';
 
 // A fixed height keeps the search field in position while the number of matches changes.
 const LIST_HEIGHT = 420;
@@ -43,14 +42,11 @@ export function PickerSheet({
 
   return (
     <BottomSheet title={param.label} hasList onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField
-          isOnPage={false}
-          label={t(`reports.picker.${param.type}.search`)}
-          value={search}
-          onChangeText={setSearch}
-        />
-      </View>
+      <SheetSearchField
+        label={t(`reports.picker.${param.type}.search`)}
+        value={search}
+        onChangeText={setSearch}
+      />
       <View style={styles.list}>
         <QueryBoundary
           query={query}
@@ -84,6 +80,5 @@ export function PickerSheet({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   list: { height: LIST_HEIGHT, flexShrink: 1 },
 });

@@ -2,7 +2,8 @@ import partition from 'lodash/partition';
 import { type PropsWithChildren, type ReactElement, use } from 'react';
 
 import { PickerChip } from './PickerControls';
-import { isPickerParam, type ReportForm, type ReportFormOptions } from './useReportForm';
+import { isPickerParam, type ReportForm } from './useReportForm';
+import type { ReportDef } from '../../../api/generated';
 import { BranchFilter } from '../../../components/filters/BranchFilter';
 import { DateRangeFilter } from '../../../components/filters/DateRangeFilter';
 import { FilterBar } from '../../../components/filters/FilterBar';
@@ -38,10 +39,12 @@ function PaneFilterBar({ children }: PropsWithChildren): ReactElement {
 
 export function ReportFilters({
   report,
-  scope,
-  onScopeChange,
   form,
-}: ReportFormOptions & { form: ReportForm }): ReactElement {
+}: {
+  report: ReportDef;
+  form: ReportForm;
+}): ReactElement {
+  const { scope, changeScope } = form;
   const Bar = use(DetailPaneContext) ? PaneFilterBar : FilterBar;
   const [pickerParams, choiceParams] = partition(report.params, isPickerParam);
   return (
@@ -53,14 +56,14 @@ export function ReportFilters({
         <DateRangeFilter
           presets={DATE_PRESETS}
           value={scope.dates}
-          onChange={(dates) => onScopeChange({ ...scope, dates })}
+          onChange={(dates) => changeScope({ dates })}
         />
       )}
       {report.hasBranchFilter && (
         <BranchFilter
-          permission="report.run"
+          permissions={form.permissions}
           value={scope.branchId}
-          onChange={(branchId) => onScopeChange({ ...scope, branchId })}
+          onChange={(branchId) => changeScope({ branchId })}
         />
       )}
       {choiceParams.map((param) => (

@@ -5,22 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import type {
   ParamDef,
+  PermissionCode,
   ReportDef,
   ReportRunInput,
   SearchReportOptionsApiArg,
 } from '../../../api/generated';
-import { type DateSelection, resolveDateRange } from '../../../domain/datePresets';
+import { resolveDateRange } from '../../../domain/datePresets';
 import { formatShortDateRange } from '../../../domain/dates';
-import { useBranches } from '../../../hooks/useBranches';
+import { useBranches, usePermittedBranchId } from '../../../hooks/useBranches';
 import { useToday } from '../../../hooks/useClock';
-
-/** The filters that all reports share. */
-export interface ReportScope {
-  dates: DateSelection;
-  branchId: string | null;
-}
-
-export const DEFAULT_SCOPE: ReportScope = { dates: 'last30Days', branchId: null };
+import { filtersChanged, type ReportScope } from '../../../redux/filtersSlice';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 
 export type PickerParam = ParamDef & { type: SearchReportOptionsApiArg['paramType'] };
 
@@ -30,13 +25,11 @@ interface ParameterSelection {
   label?: string;
 }
 
-export interface ReportFormOptions {
-  report: ReportDef;
-  scope: ReportScope;
-  onScopeChange: (scope: ReportScope) => void;
-}
-
 export interface ReportForm {
+  /** The permissions that the user needs for a branch of this report. */
+  permissions: PermissionCode[];
+  scope: ReportScope;
+  changeScope: (changes: Partial<ReportScope>) => void;
   selections: Record<string, ParameterSelection>;
   setSelection: (paramName: string, selection: ParameterSelection) => void;
   /** The first required parameter that has no value. */
@@ -50,14 +43,26 @@ export function isPickerParam(param: ParamDef): param is PickerParam {
   return param.type === 'product' || param.type === 'customer';
 }
 
-export function useReportForm({ report, scope }: ReportFormOptions): ReportForm {
+export function useReportForm(report: ReportDef): ReportForm {
   const { t } = useTranslation();
   const today = useToday();
-  const branches = useBranches('report.run');
+  const dispatch = useAppDispatch();
+  const permissions: PermissionCode[] =
+    report.category === 'profit_loss' ? ['report.run', 'profit.view'] : ['report.run'];
+  const branches = useBranches(...permissions);
+  const storedScope = useAppSelector((state) => state.filters.reportScope);
+  const scope = {
+    ...storedScope,
+    branchId: usePermittedBranchId(storedScope.branchId, ...permissions),
+  };
   const [selections, setSelections] = useState<ReportForm['selections']>({});
   const dateRange = resolveDateRange(scope.dates, today);
   const branch = branches.find(({ id }) => id === scope.branchId || branches.length === 1);
   return {
+    permissions,
+    scope,
+    changeScope: (changes) =>
+      dispatch(filtersChanged({ reportScope: { ...storedScope, ...changes } })),
     selections,
     setSelection: (paramName, selection) =>
       setSelections({ ...selections, [paramName]: selection }),

@@ -10,7 +10,6 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/layout/Stack';
 import { SortHeader } from '../../../components/SortHeader';
-import { formatNumber } from '../../../domain/numbers';
 import { ChevronLeftIcon, ChevronRightIcon } from '../../../theme/icons';
 import { radii, sizes, spacing } from '../../../theme/metrics';
 import { createStylesHook } from '../../../theme/ThemeContext';
@@ -34,7 +33,7 @@ function PagerBar({ table, pager, rowCount }: TableHeaderProps): ReactElement {
     <Row style={styles.pagerBar}>
       <Column isFlexible>
         <AppText variant="caption" color="textSecondary">
-          {t('reports.table.rowCount', { count: rowCount, formattedCount: formatNumber(rowCount) })}
+          {t('reports.table.rowCount', { count: rowCount })}
         </AppText>
       </Column>
       <IconButton
