@@ -88,6 +88,27 @@ describe('token refresh', () => {
   );
 });
 
+describe('after a connection error', () => {
+  it('stays offline when a request that started earlier succeeds', async () => {
+    const { server, store, requestAllPeriods } = createClient(validTokens);
+    server.setFailure('offline', 'GET /branches');
+
+    await Promise.all([store.dispatch(api.endpoints.listBranches.initiate()), requestAllPeriods()]);
+
+    expect(store.getState().connection.isOffline).toBe(true);
+  });
+
+  it('is online again when a new request succeeds', async () => {
+    const { server, store, requestAllPeriods } = createClient(validTokens);
+    server.setFailure('offline', 'GET /branches');
+    await store.dispatch(api.endpoints.listBranches.initiate());
+
+    await requestAllPeriods();
+
+    expect(store.getState().connection.isOffline).toBe(false);
+  });
+});
+
 describe('switching business while requests are in flight', () => {
   async function switchDuringRequests(tokens = validTokens) {
     const client = createClient(tokens);

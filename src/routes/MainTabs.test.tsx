@@ -9,6 +9,8 @@ it.each([
   ['Reports', 'GET /reports'],
 ])('loads %s only when it is opened', async (tab, route) => {
   const { server } = await renderApp();
+  // Marking the events as read would refetch their list.
+  server.setFailure('hang', 'POST /events/read');
   // The notification catch-up also reads events, whichever tab is open.
   const countRequests = () =>
     server.listRequests(route).filter(({ params }) => !params.afterSequence).length;

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListFilterBar } from './ListFilterBar';

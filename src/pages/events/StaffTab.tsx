@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StaffEvents } from './StaffEvents';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LivePane } from './LivePane';
