@@ -11,13 +11,15 @@ from sqlalchemy import (
     ColumnElement,
     FromClause,
     SQLColumnExpression,
+    Uuid,
     and_,
     func,
+    literal,
     or_,
     select,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import Insert, distinct_on, insert
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, distinct_on, insert
 
 from tillsight.core.sql import AnySelect
 from tillsight.inventory.models import StockLevel, StockMovement, StockMovementType
@@ -38,7 +40,12 @@ def build_key_filter(
     business_filter = model.business_id == business_id
     if keys is None:
         return business_filter
-    return and_(business_filter, tuple_(model.product_id, model.branch_id).in_(keys))
+    # PostgreSQL would plan a list of row values as one OR condition per key.
+    key_rows = select(
+        func.unnest(literal([key.product_id for key in keys], ARRAY(Uuid()))),
+        func.unnest(literal([key.branch_id for key in keys], ARRAY(Uuid()))),
+    )
+    return and_(business_filter, tuple_(model.product_id, model.branch_id).in_(key_rows))
 
 
 def select_calculated_levels(

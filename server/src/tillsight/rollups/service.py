@@ -54,8 +54,7 @@ def rebuild_rollups(db: Session, *, business_id: UUID) -> None:
     _lock_rollups(db, business_id=business_id, shared=False)
     for rollup in ROLLUPS:
         db.execute(delete(rollup.model).filter_by(business_id=business_id))
-        rows = _build_business_aggregate(rollup, business_id=business_id)
-        db.execute(_build_upsert(rollup, rows))
+        _insert_rows(db, rollup.model, _build_business_aggregate(rollup, business_id=business_id))
     rebuild_stock_levels(db, business_id=business_id)
 
 
@@ -67,8 +66,7 @@ def rebuild_stock_levels(
     db.execute(
         delete(StockLevel).where(stock_levels.build_key_filter(StockLevel, business_id, keys))
     )
-    levels = stock_levels.select_calculated_levels(business_id, keys)
-    db.execute(insert(StockLevel).from_select(levels.selected_columns.keys(), levels))
+    _insert_rows(db, StockLevel, stock_levels.select_calculated_levels(business_id, keys))
 
 
 def count_rollup_differences(db: Session, *, business_id: UUID) -> int:
@@ -91,6 +89,10 @@ def count_rollup_differences(db: Session, *, business_id: UUID) -> int:
 def _lock_rollups(db: Session, *, business_id: UUID, shared: bool) -> None:
     """Increments share this lock; a rebuild holds it exclusively, so it loses no increment."""
     acquire_advisory_lock(db, name=f"rollups:{business_id}", shared=shared)
+
+
+def _insert_rows(db: Session, model: type[Base], rows: AnySelect) -> None:
+    db.execute(insert(model).from_select(rows.selected_columns.keys(), rows))
 
 
 # Building these statements takes longer than running them for a single receipt.
