@@ -13,7 +13,9 @@ from tests.support.sample_business import PRIVATE_AMOUNT, PRIVATE_NAME, create_s
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.tokens import decode_access_token, encode_access_token
 
+SUCCESS_OUTCOMES = (200, 201, 204, "created")
 PROTECTED_ROUTES = [route for route in ROUTES if route.credential is not Credential.NONE]
+WRITE_ROUTES = [route for route in PROTECTED_ROUTES if route.method != "GET"]
 USER_ROUTES = [route for route in ROUTES if route.credential is Credential.ACCESS_TOKEN]
 TILL_ROUTES = [route for route in ROUTES if route.credential is Credential.TILL_KEY]
 BACK_OFFICE_ROUTES = [route for route in ROUTES if route.credential is Credential.BACK_OFFICE_KEY]
@@ -41,6 +43,12 @@ def get_outcome(response):
     return response.status_code
 
 
+def call_with_listed_permissions(client, route, sample):
+    factories.grant_access(sample.user, sample.business, codes=route.permissions)
+    secret = get_valid_secret(route, sample)
+    return get_outcome(send_request(client, route, build_request(route, sample), secret=secret))
+
+
 def contains_sample_data(response):
     return any(text in response.text for text in (PRIVATE_NAME, PRIVATE_AMOUNT, '"count":1'))
 
@@ -49,6 +57,11 @@ def contains_sample_data(response):
 def empty_database(sample):
     """Keep the shared sample, and restore the grants that a test has replaced."""
     factories.grant_access(sample.user, sample.business)
+
+
+@pytest.fixture(scope="module")
+def writable_sample(client, sample):
+    return create_sample_business(client)
 
 
 @pytest.fixture(scope="module")
@@ -108,22 +121,20 @@ def test_table_has_an_outcome_for_every_route_that_takes_an_id():
 
 
 @parametrize_routes([route for route in PROTECTED_ROUTES if route.method == "GET"])
-def test_listed_permissions_allow_a_read(call_route, sample, route):
-    factories.grant_access(sample.user, sample.business, codes=route.permissions)
-
-    assert call_route(route, get_valid_secret(route, sample)).status_code == 200
+def test_listed_permissions_allow_a_read(client, sample, route):
+    assert call_with_listed_permissions(client, route, sample) == 200
 
 
-@parametrize_routes([route for route in PROTECTED_ROUTES if route.method != "GET"])
-def test_listed_permissions_allow_a_write(client, route):
+@parametrize_routes([route for route in WRITE_ROUTES if not route.path])
+def test_listed_permissions_allow_a_write(client, writable_sample, route):
+    assert call_with_listed_permissions(client, route, writable_sample) in SUCCESS_OUTCOMES
+
+
+@parametrize_routes([route for route in WRITE_ROUTES if route.path])
+def test_listed_permissions_allow_an_action_on_a_record(client, route):
     sample = create_sample_business(client)
-    factories.grant_access(sample.user, sample.business, codes=route.permissions)
 
-    response = send_request(
-        client, route, build_request(route, sample), secret=get_valid_secret(route, sample)
-    )
-
-    assert get_outcome(response) in (200, 201, 204, "created", "updated", "unchanged")
+    assert call_with_listed_permissions(client, route, sample) in SUCCESS_OUTCOMES
 
 
 @parametrize_routes(USER_ROUTES)
