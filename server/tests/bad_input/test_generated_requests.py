@@ -3,7 +3,7 @@ from hypothesis import given, settings
 
 from tests.support.generated_requests import generate_request, list_fields
 from tests.support.route_table import ROUTES
-from tests.support.routes import build_request, get_valid_secret, send_request
+from tests.support.routes import get_valid_secret, send_request
 from tillsight.reports import tasks
 
 EXAMPLES_PER_FIELD = 2
@@ -20,7 +20,7 @@ def empty_database(sample):
 def test_generated_request_causes_no_server_error(client, sample, route):
     secret = get_valid_secret(route, sample)
 
-    @given(request=generate_request(route, build_request(route, sample)))
+    @given(request=generate_request(route, sample))
     @settings(max_examples=EXAMPLES_PER_FIELD * len(dict(list_fields(route))))
     def check_request(request):
         response = send_request(client, route, request, secret=secret)

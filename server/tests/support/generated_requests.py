@@ -7,7 +7,7 @@ from functools import cache
 from hypothesis import strategies as st
 from hypothesis_jsonschema import from_schema
 
-from tests.support.routes import OPENAPI
+from tests.support.routes import OPENAPI, build_request
 
 NIL_UUID = "00000000-0000-0000-0000-000000000000"
 EXTREME_DATES = ["0001-01-01", "1970-01-01", "2199-12-31", "9999-12-31", "2026-02-30"]
@@ -45,9 +45,9 @@ JSON_ONLY_VALUES = [None, True, 1e308, 10**400, float("nan"), "\ud800", [], [Non
 
 
 @st.composite
-def generate_request(draw, route, valid_request):
-    """Generate a copy of `valid_request` in which up to two fields have another value."""
-    request = json.loads(json.dumps(valid_request))
+def generate_request(draw, route, sample):
+    """Generate the valid request of `route` with another value in up to two fields."""
+    request = build_request(route, sample)
     fields = dict(list_fields(route))
     locations = draw(st.lists(st.sampled_from(list(fields)), min_size=1, max_size=2, unique=True))
     # Deepest first, so that no location passes through a value that was already replaced.

@@ -10,6 +10,7 @@ from tests.support.routes import Credential, Route
 
 BRANCH = {"branchId": "$branch_id"}
 DOCUMENT = {"id": "$document_id"}
+NEW_RECORD = {"externalId": "$unique_id"}
 MESSAGE = {"id": "$message_id"}
 
 
@@ -28,14 +29,18 @@ def define_filtered_route(path, permission):
 
 
 def define_till_batch(name, record):
-    return Route(f"POST /integration/{name}", credential=Credential.TILL_KEY, body={name: [record]})
+    return Route(
+        f"POST /integration/{name}",
+        credential=Credential.TILL_KEY,
+        body={name: [record | NEW_RECORD]},
+    )
 
 
 def define_back_office_batch(name, record, field_name=None):
     return Route(
         f"POST /integration/{name}",
         credential=Credential.BACK_OFFICE_KEY,
-        body={field_name or name: [{"externalId": "record-1", **record}]},
+        body={field_name or name: [record | NEW_RECORD]},
         other_business="rejected" if "branchId" in record else None,
     )
 
@@ -134,7 +139,7 @@ ROUTES = [
     ),
     define_till_batch("receipts", build_receipt()),
     define_till_batch("events", build_event()),
-    define_till_batch("shifts", {"externalId": "shift-1", "staff": STAFF, "openedAt": SALE_TIME}),
+    define_till_batch("shifts", {"staff": STAFF, "openedAt": SALE_TIME}),
     Route("GET /integration/products", credential=Credential.TILL_KEY, lists_data=True),
     Route("GET /integration/messages", credential=Credential.TILL_KEY, lists_data=True),
     Route(

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from enum import Enum
 from string import Template
 from urllib.parse import quote
+from uuid import uuid4
 
 from dev.environment import SERVER_DIRECTORY
 from tests.support import factories
@@ -26,7 +27,7 @@ class Route:
     name: str
     permissions: list[str] = field(default_factory=list)
     credential: Credential = Credential.ACCESS_TOKEN
-    # A valid request. A `$placeholder` is replaced by a value of the sample business.
+    # A valid request. `build_request` replaces each `$placeholder`.
     path: dict = field(default_factory=dict)
     query: dict = field(default_factory=dict)
     body: dict | None = None
@@ -59,7 +60,7 @@ class Route:
 
 def build_request(route, sample):
     template = Template(json.dumps({"path": route.path, "query": route.query, "body": route.body}))
-    return json.loads(template.substitute(sample.values))
+    return json.loads(template.substitute(sample.values, unique_id=uuid4()))
 
 
 def send_request(client, route, request, *, secret):
