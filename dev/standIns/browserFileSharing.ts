@@ -12,4 +12,5 @@ function downloadFile(fileName: string, content: string): void {
 export const browserFileSharing: FileSharing = {
   sharePdf: async ({ title, html }) => downloadFile(buildFileName(title, 'html'), html),
   shareCsv: async ({ title, csv }) => downloadFile(buildFileName(title, 'csv'), csv),
+  deleteSharedFiles: () => undefined,
 };

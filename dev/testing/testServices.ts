@@ -72,7 +72,7 @@ export function createTestServices(server: FakeServer, session: SessionTokens | 
     crashReporter: noopCrashReporter,
     biometrics: acceptingBiometrics,
     filePicker: { pickFile: async () => new Blob(['<Invoice/>']) },
-    fileSharing: { sharePdf: jest.fn(), shareCsv: jest.fn() },
+    fileSharing: { sharePdf: jest.fn(), shareCsv: jest.fn(), deleteSharedFiles: jest.fn() },
     BarcodeScanner: SimulatedBarcodeScanner,
     DatePicker: TextDatePicker,
     HtmlDocumentView: IframeDocument,

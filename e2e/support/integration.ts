@@ -39,3 +39,9 @@ export async function sendRecord(key: string, collection: string, record: object
 export function createUniqueName(prefix: string): string {
   return `${prefix}${randomInt(100_000, 1_000_000)}`;
 }
+
+/** Makes a request as every demo till, because a till counts as silent after 10 minutes. */
+export async function reportTillsActive(): Promise<void> {
+  const keys = Object.values(TILL_KEYS).flatMap((keysByTill) => Object.values(keysByTill));
+  await Promise.all(keys.map((key) => callIntegrationApi(key, 'GET', 'messages')));
+}

@@ -10,12 +10,21 @@ const A4_PORTRAIT = { width: 595, height: 842 };
 const A4_LANDSCAPE = { width: 842, height: 595 };
 const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
 
-/** Returns a path in an emptied directory, so that only the last shared file stays on the device. */
-function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared-files');
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
+}
+
+function deleteSharedFiles(): void {
+  const directory = getSharedDirectory();
   if (directory.exists) {
     directory.delete();
   }
+}
+
+/** The receiving app can still read a file after the sheet closes, so it stays until the next one. */
+function prepareSharedFile(fileName: string): File {
+  deleteSharedFiles();
+  const directory = getSharedDirectory();
   directory.create();
   return new File(directory, fileName);
 }
@@ -33,4 +42,5 @@ export const deviceFileSharing: FileSharing = {
     file.write(csv);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
+  deleteSharedFiles,
 };

@@ -22,7 +22,13 @@ export function addSessionListeners(startListening: StartListening): void {
     },
   });
 
-  startListening({ actionCreator: sessionEnded, effect: clearOfflineCache });
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async (_action, { extra }) => {
+      await clearOfflineCache();
+      extra.fileSharing.deleteSharedFiles();
+    },
+  });
 
   startListening({
     predicate: (_action, state, previous) =>

@@ -24,10 +24,11 @@ export interface FilePicker {
   pickFile: (mimeTypes: string[]) => Promise<Blob | null>;
 }
 
-/** Each function opens the system's share sheet. `title` becomes the file name. */
+/** Sharing opens the system's share sheet. `title` becomes the file name. */
 export interface FileSharing {
   sharePdf: (document: { title: string; html: string; isLandscape?: boolean }) => Promise<void>;
   shareCsv: (document: { title: string; csv: string }) => Promise<void>;
+  deleteSharedFiles: () => void;
 }
 
 /** Everything that differs between a device, the browser preview and a test. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 
 import { playSelectionHaptic } from '../../services/feedback';
 import { ChevronDownIcon, type Icon } from '../../theme/icons';
@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from '../../theme/metrics';
 import { createStylesHook, useColors } from '../../theme/ThemeContext';
 import { AppText } from '../AppText';
 import { Row } from '../layout/Stack';
+import { DetailPaneContext } from '../layout/TwoPane';
 import { ScalePressable } from '../ScalePressable';
 
 interface ChipProps {
@@ -28,6 +29,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
+  const isInDetailPane = use(DetailPaneContext);
   const textColor = isSelected ? 'surface' : 'textPrimary';
   return (
     <ScalePressable
@@ -39,7 +41,7 @@ export function Chip({
       }}
       style={styles.touchTarget}
     >
-      <Row style={[styles.chip, isSelected && styles.selected]}>
+      <Row style={[styles.chip, isInDetailPane && styles.tinted, isSelected && styles.selected]}>
         {ChipIcon && <ChipIcon size={sizes.iconSmall} color={colors[textColor]} />}
         <AppText
           variant="secondary"
@@ -65,6 +67,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
+  tinted: { backgroundColor: colors.inputBackground },
   selected: { backgroundColor: colors.textPrimary },
   label: { flexShrink: 1 },
 }));

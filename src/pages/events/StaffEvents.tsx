@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventList } from './EventList';
@@ -7,7 +7,6 @@ import { TypeFilter } from './TypeFilter';
 import type { AuditEventType, StaffActivity } from '../../api/generated';
 import { FilterBar } from '../../components/filters/FilterBar';
 import { DetailFrame } from '../../components/layout/DetailFrame';
-import { DetailPaneContext } from '../../components/layout/TwoPane';
 
 type StaffEventsProps = Pick<StaffActivity, 'staffId' | 'name' | 'branchId' | 'branchName'> & {
   initialType?: AuditEventType;
@@ -24,15 +23,11 @@ export function StaffEvents({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [type, setType] = useState(initialType ?? null);
-  const isInDetailPane = use(DetailPaneContext);
-  const typeFilter = <TypeFilter value={type} onChange={setType} />;
   return (
-    <DetailFrame
-      title={name}
-      subtitle={`${branchName} · ${t('dates.last7Days')}`}
-      actions={isInDetailPane && typeFilter}
-    >
-      {!isInDetailPane && <FilterBar>{typeFilter}</FilterBar>}
+    <DetailFrame title={name} subtitle={`${branchName} · ${t('dates.last7Days')}`}>
+      <FilterBar>
+        <TypeFilter value={type} onChange={setType} />
+      </FilterBar>
       <EventList
         filters={{ staffId, branchId, type }}
         onSelect={(eventId) => navigation.navigate('EventDetail', { eventId })}

@@ -176,6 +176,12 @@ describe('sign-out', () => {
     expect(JSON.stringify(entries)).not.toMatch(/cache:|Harbour|owner@example/);
   });
 
+  it('deletes the files that were shared', async () => {
+    const { services } = await signOut();
+
+    expect(services.fileSharing.deleteSharedFiles).toHaveBeenCalled();
+  });
+
   it('keeps the preferences and the price history', async () => {
     const historyKey = 'priceHistory:user-owner:business-harbour';
     await writeJson(historyKey, []);

@@ -1,5 +1,5 @@
 import partition from 'lodash/partition';
-import { type PropsWithChildren, type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 
 import { PickerChip } from './PickerControls';
 import { isPickerParam, type ReportForm } from './useReportForm';
@@ -8,11 +8,7 @@ import { BranchFilter } from '../../../components/filters/BranchFilter';
 import { DateRangeFilter } from '../../../components/filters/DateRangeFilter';
 import { FilterBar } from '../../../components/filters/FilterBar';
 import { SelectChip } from '../../../components/filters/SelectChip';
-import { Row } from '../../../components/layout/Stack';
-import { DetailPaneContext } from '../../../components/layout/TwoPane';
 import type { DatePreset } from '../../../domain/datePresets';
-import { radii, spacing } from '../../../theme/metrics';
-import { createStylesHook } from '../../../theme/ThemeContext';
 
 const DATE_PRESETS: DatePreset[] = [
   'today',
@@ -27,16 +23,6 @@ const DATE_PRESETS: DatePreset[] = [
   'lastYear',
 ];
 
-/** Gives the chips a background, because the detail pane has the same color as they do. */
-function PaneFilterBar({ children }: PropsWithChildren): ReactElement {
-  const styles = useStyles();
-  return (
-    <Row wraps gap="xs" style={styles.paneBar}>
-      {children}
-    </Row>
-  );
-}
-
 export function ReportFilters({
   report,
   form,
@@ -45,10 +31,9 @@ export function ReportFilters({
   form: ReportForm;
 }): ReactElement {
   const { scope, changeScope } = form;
-  const Bar = use(DetailPaneContext) ? PaneFilterBar : FilterBar;
   const [pickerParams, choiceParams] = partition(report.params, isPickerParam);
   return (
-    <Bar>
+    <FilterBar>
       {pickerParams.map((param) => (
         <PickerChip key={param.name} param={param} form={form} />
       ))}
@@ -75,18 +60,6 @@ export function ReportFilters({
           onChange={(value) => form.setSelection(param.name, { value })}
         />
       ))}
-    </Bar>
+    </FilterBar>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  paneBar: {
-    rowGap: 0,
-    marginHorizontal: spacing.screen,
-    marginBottom: spacing.md,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 1,
-    borderRadius: radii.button,
-    backgroundColor: colors.inputBackground,
-  },
-}));
