@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support import factories
 from tests.support.assertions import assert_fields, select_fields
 from tests.support.documents import build_document_line
 
@@ -58,9 +57,8 @@ def test_same_date_and_total_is_a_probable_duplicate(owner, create_document):
 
 
 def test_equal_invoices_for_two_branches_are_not_duplicates(
-    owner, business, branch, create_document
+    owner, branch, other_branch, create_document
 ):
-    other_branch = factories.create_branch(business, "Other")
     create_document(lines=[], total="50.00", branchId=str(other_branch.id))
     path = create_document(lines=[], total="50.00", branchId=str(branch.id))
 
@@ -72,6 +70,24 @@ def test_tax_id_identifies_a_renamed_supplier(owner, create_document):
     path = create_document(number="7", counterparty="Acme Foods", counterpartyTaxId="nl001")
 
     assert select_fields(owner.get_json(path)["checks"], "type") == [("probable_duplicate",)]
+
+
+@pytest.mark.parametrize("tax_id", ["N/A", "-", "000000000"])
+def test_placeholder_tax_id_does_not_merge_suppliers(owner, create_document, tax_id):
+    create_document(number="7", counterparty="Acme", counterpartyTaxId=tax_id)
+    path = create_document(number="7", counterparty="Valley Dairy", counterpartyTaxId=tax_id)
+
+    assert owner.get_json(path)["checks"] == []
+
+
+@pytest.mark.parametrize(("name", "other_name"), [("ハンダ商店", "パンダ商店"), ("राम", "रोम")])
+def test_names_that_differ_in_a_non_latin_mark_are_different_suppliers(
+    owner, create_document, name, other_name
+):
+    create_document(number="7", counterparty=name)
+    path = create_document(number="7", counterparty=other_name)
+
+    assert owner.get_json(path)["checks"] == []
 
 
 @pytest.mark.parametrize("earlier_status", ["approved", "pending_approval"])

@@ -1,10 +1,11 @@
 """What a document states, independent of the syntax in which it arrived."""
 
 import datetime
+import re
 from dataclasses import dataclass, field
 from decimal import Decimal
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, field_validator
 
 from tillsight.core.schemas import DecimalString, Schema
 from tillsight.documents.enums import DocumentKind
@@ -25,6 +26,12 @@ class Party(ContentSchema):
     name: str
     tax_id: str | None = None
     address_lines: list[str] = Field(default_factory=list)
+
+    @field_validator("tax_id")
+    @classmethod
+    def discard_placeholder_tax_id(cls, tax_id: str | None) -> str | None:
+        """A value such as `N/A` or `000000` would match unrelated counterparties."""
+        return tax_id if tax_id and re.search("[1-9]", tax_id) else None
 
 
 class DocLine(ContentSchema):

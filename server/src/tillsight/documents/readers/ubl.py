@@ -101,9 +101,6 @@ def _read_party(role: Element | None) -> Party | None:
         "PartyTaxScheme/CompanyID",
         *(f"PartyIdentification/ID[@schemeID='{scheme}']" for scheme in TURKISH_TAX_ID_SCHEMES),
     )
-    # Norwegian and Swedish invoices also use CompanyID for fixed phrases, which identify nobody.
-    if tax_id and not any(map(str.isdigit, tax_id)):
-        tax_id = None
     return Party(name=name, tax_id=tax_id, address_lines=list(filter(None, address_lines)))
 
 
