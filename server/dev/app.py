@@ -1,4 +1,4 @@
-"""The API's development entry point. It admits the browser preview, which has its own origin."""
+"""The API's development entry point. It allows the browser preview's origin."""
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware

@@ -47,7 +47,15 @@ def test_cursor_continues_the_list(owner, order, expected_guest):
     assert list_guests(page) == [expected_guest]
 
 
-@pytest.mark.parametrize("params", [{"cursor": "x"}, {"search": "\x00"}, {"to": "9999-12-31"}])
+@pytest.mark.parametrize(
+    "params",
+    [
+        {"cursor": "x"},
+        {"search": "\x00"},
+        {"to": "9999-12-31"},
+        {"from": "2026-06-11", "to": "2026-06-10"},
+    ],
+)
 def test_invalid_parameter_returns_422(owner, params):
     assert owner.get("/reservations", **params).status_code == 422
 

@@ -41,11 +41,11 @@ def _build_summary_mail(db: Session, scope: BranchScope, day: date) -> MailConte
     summary = get_sales_summary(db, scope=scope, period=Period.DAY, day=day)
     branches = list_branch_summaries(db, scope=scope, period=Period.DAY, day=day).items
     turnover = format_amount(summary.turnover, currency)
-    caveat = " A till is not reporting, so it may be incomplete." if summary.silent_tills else ""
+    warning = " A till is not reporting, so it may be incomplete." if summary.silent_tills else ""
     shares = {"Cash": summary.cash, "Card": summary.card, "Other": summary.other}
     return MailContent(
         subject=f"{name}: {turnover} on {format_day(day)}",
-        introduction=f"Turnover at {name} on {format_day(day)}.{caveat}",
+        introduction=f"Turnover at {name} on {format_day(day)}.{warning}",
         highlight=turnover,
         tables=[
             [

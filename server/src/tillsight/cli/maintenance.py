@@ -18,7 +18,7 @@ def rebuild_rollups(
         bool, typer.Option("--check", help="Only compare; exit with 1 on a difference.")
     ] = False,
 ) -> None:
-    """Recompute the sales rollups from the receipts."""
+    """Recompute the sales rollups and stock levels from receipts and stock movements."""
     with open_transaction() as db:
         businesses = (
             [get_business(db, business_id=business_id)] if business_id else list_businesses(db)

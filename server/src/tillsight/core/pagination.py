@@ -6,13 +6,13 @@ from typing import Annotated, Generic, TypeVar
 
 from fastapi import Query
 from pydantic import TypeAdapter
-from pydantic_core import to_json
 
 from tillsight.core.errors import InvalidInputError
 from tillsight.core.schemas import Schema
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 500
+JSON_ADAPTER = TypeAdapter(object)
 
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
@@ -27,7 +27,7 @@ class Page(Schema, Generic[ItemT]):
 
 
 def encode_cursor(sort_key: object) -> str:
-    return base64.urlsafe_b64encode(to_json(sort_key)).decode()
+    return base64.urlsafe_b64encode(JSON_ADAPTER.dump_json(sort_key)).decode()
 
 
 def decode_cursor(cursor: str, *, key_adapter: TypeAdapter[KeyT]) -> KeyT:

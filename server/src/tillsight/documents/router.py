@@ -1,8 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Form, Path, Query, UploadFile
-from pydantic import StringConstraints
+from fastapi import APIRouter, Depends, Form, Path, UploadFile
 
 from tillsight.auth.dependencies import (
     CurrentMember,
@@ -15,7 +14,11 @@ from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
 from tillsight.core.errors import ConflictError
 from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
-from tillsight.core.schemas import STORABLE_TEXT, DateInput
+from tillsight.core.query_parameters import (
+    FromDateQuery,
+    SearchText,
+    ToDateQuery,
+)
 from tillsight.documents import service
 from tillsight.documents.back_office import store_document_record
 from tillsight.documents.checks import find_checks
@@ -41,7 +44,6 @@ back_office_router = APIRouter()
 DocumentId = Annotated[UUID, Path(alias="id")]
 ViewScope = Annotated[BranchScope, require_scope(PermissionCode.DOC_VIEW)]
 FilteredViewScope = Annotated[BranchScope, require_filtered_scope(PermissionCode.DOC_VIEW)]
-SearchText = Annotated[str, StringConstraints(max_length=200), STORABLE_TEXT]
 
 
 @router.get("")
@@ -51,8 +53,8 @@ def list_documents(
     view_scope: ViewScope,
     kind: DocumentKind | None = None,
     status: DocumentStatus | None = None,
-    from_date: Annotated[DateInput | None, Query(alias="from")] = None,
-    to_date: Annotated[DateInput | None, Query(alias="to")] = None,
+    from_date: FromDateQuery = None,
+    to_date: ToDateQuery = None,
     search: SearchText | None = None,
     cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,

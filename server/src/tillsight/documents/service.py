@@ -12,8 +12,11 @@ from tillsight.auth.callers import Member
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.clock import get_current_time
-from tillsight.core.errors import ConflictError, InvalidInputError, NotFoundError
+from tillsight.core.errors import ConflictError, NotFoundError
 from tillsight.core.pagination import decode_cursor, split_page
+from tillsight.core.query_parameters import (
+    validate_date_bounds,
+)
 from tillsight.documents.enums import DocumentKind, DocumentStatus
 from tillsight.documents.models import Document
 from tillsight.documents.normalization import fold_text
@@ -30,8 +33,7 @@ class DocumentFilter:
     search: str | None
 
     def build_conditions(self) -> list[ColumnElement[bool]]:
-        if self.from_date and self.to_date and self.from_date > self.to_date:
-            raise InvalidInputError(f"from {self.from_date} is after to {self.to_date}")
+        validate_date_bounds(self.from_date, self.to_date)
         conditions = []
         if self.kind:
             conditions.append(Document.kind == self.kind)

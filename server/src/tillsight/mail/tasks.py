@@ -20,7 +20,7 @@ MAX_ATTEMPT_COUNT = 12
 
 
 def send_due_mail() -> None:
-    """Send the outbox. An entry point can hand in a transport as the `mail_transport` setting."""
+    """Send the outbox. The Celery setting `mail_transport` overrides the SMTP transport."""
     transport: MailTransport = celery_app.conf.get("mail_transport") or send_over_smtp
     while _send_next_mail(transport):
         pass

@@ -62,6 +62,6 @@ class PriceChange(Base):
     old_price: Mapped[Decimal]
     new_price: Mapped[Decimal]
     source: Mapped[PriceChangeSource]
-    # NULL unless `source` is the app, and after the user is deleted.
+    # NULL unless `source` is the app.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     changed_at: Mapped[datetime]

@@ -1,14 +1,17 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path
 
 from tillsight.auth.callers import Member
 from tillsight.auth.dependencies import CurrentMember
 from tillsight.auth.permissions import PermissionCode
 from tillsight.core.dependencies import Database
 from tillsight.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, CursorQuery, LimitQuery
-from tillsight.core.schemas import STORABLE_TEXT, ShortText
+from tillsight.core.query_parameters import (
+    SearchQuery,
+)
+from tillsight.core.schemas import ShortText
 from tillsight.integration.batches import BatchResponse
 from tillsight.integration.dependencies import BackOfficeBusiness, CurrentTill
 from tillsight.integration.records import process_records
@@ -43,7 +46,7 @@ def list_products(
     db: Database,
     member: PriceEditor,
     barcode: ShortText | None = None,
-    search: Annotated[str, Query(max_length=200), STORABLE_TEXT] = "",
+    search: SearchQuery = "",
     cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
 ) -> ProductPage:

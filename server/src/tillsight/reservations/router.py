@@ -1,13 +1,17 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from tillsight.auth.dependencies import require_filtered_scope
 from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database
 from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
-from tillsight.core.schemas import STORABLE_TEXT, DateInput
+from tillsight.core.query_parameters import (
+    FromDateQuery,
+    SearchQuery,
+    ToDateQuery,
+)
 from tillsight.integration.batches import BatchResponse
 from tillsight.integration.dependencies import BackOfficeBusiness
 from tillsight.integration.records import process_records
@@ -29,9 +33,9 @@ def list_reservations(
     db: Database,
     scope: Annotated[BranchScope, require_filtered_scope(PermissionCode.DOC_VIEW)],
     status: ReservationStatus | None = None,
-    from_date: Annotated[DateInput | None, Query(alias="from")] = None,
-    to_date: Annotated[DateInput | None, Query(alias="to")] = None,
-    search: Annotated[str, Query(max_length=200), STORABLE_TEXT] = "",
+    from_date: FromDateQuery = None,
+    to_date: ToDateQuery = None,
+    search: SearchQuery = "",
     order: SortOrder = "asc",
     cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,

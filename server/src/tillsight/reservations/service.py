@@ -7,6 +7,9 @@ from tillsight.auth.scope import BranchScope
 from tillsight.businesses.models import Branch, Business, DiningTable
 from tillsight.businesses.periods import ONE_DAY
 from tillsight.businesses.references import resolve_references
+from tillsight.core.query_parameters import (
+    validate_date_bounds,
+)
 from tillsight.core.time_pagination import fetch_page_by_time
 from tillsight.integration.batches import RecordStatus
 from tillsight.integration.records import upsert_row
@@ -56,6 +59,7 @@ def list_reservations(
     cursor: str | None,
     limit: int,
 ) -> ReservationPage:
+    validate_date_bounds(from_date, to_date)
     calendar = scope.business.calendar
     statement = (
         select(
