@@ -20,8 +20,8 @@ USER_ROUTES = [route for route in ROUTES if route.credential is Credential.ACCES
 TILL_ROUTES = [route for route in ROUTES if route.credential is Credential.TILL_KEY]
 BACK_OFFICE_ROUTES = [route for route in ROUTES if route.credential is Credential.BACK_OFFICE_KEY]
 LIST_ROUTES = [route for route in ROUTES if route.lists_data]
-# Every till receives the whole catalogue of its business.
-BRANCH_LIST_ROUTES = [route for route in LIST_ROUTES if route.name != "GET /integration/products"]
+# Products belong to the business, not to a branch.
+BRANCH_LIST_ROUTES = [route for route in LIST_ROUTES if not route.name.endswith("/products")]
 
 
 def parametrize_routes(routes):
@@ -206,4 +206,4 @@ def test_unfiltered_list_excludes_another_business(call_route, other_business_se
 def test_unfiltered_list_excludes_a_forbidden_branch(call_route, other_branch_secrets, route):
     response = call_route(route, other_branch_secrets[route.credential], query={})
 
-    assert not contains_sample_data(response)
+    assert (response.status_code, contains_sample_data(response)) == (200, False)

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
 from tests.support import factories
@@ -74,10 +72,10 @@ def test_login_returns_429_after_100_failures_from_one_address(client):
     assert log_in(client).status_code == 429
 
 
-def test_login_throttle_expires_after_15_minutes(client, time_machine):
+def test_login_throttle_expires_after_15_minutes(client, advance_time):
     fail_logins(client, 10)
 
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=16))
+    advance_time(minutes=16)
 
     assert log_in(client).status_code == 200
 

@@ -1,5 +1,3 @@
-from datetime import UTC, datetime, timedelta
-
 from tests.support import factories
 from tests.support.assertions import select_fields
 from tests.support.clients import ApiClient, run_cli
@@ -9,8 +7,8 @@ def refresh_session(client, refresh_token):
     return client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
-def test_access_token_expires_after_15_minutes(device, time_machine):
-    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=15, seconds=1))
+def test_access_token_expires_after_15_minutes(device, advance_time):
+    advance_time(minutes=15, seconds=1)
 
     assert device.get("/permissions").status_code == 401
 
@@ -40,8 +38,8 @@ def test_refresh_returns_401_for_an_unknown_token(client):
     assert refresh_session(client, "unknown").status_code == 401
 
 
-def test_refresh_returns_401_after_60_idle_days(client, session, time_machine):
-    time_machine.move_to(datetime.now(UTC) + timedelta(days=61))
+def test_refresh_returns_401_after_60_idle_days(client, session, advance_time):
+    advance_time(days=61)
 
     assert refresh_session(client, session.refresh_token).status_code == 401
 

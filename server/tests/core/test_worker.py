@@ -9,8 +9,18 @@ from tillsight.events.tasks import delete_expired_read_state
 from tillsight.worker import app
 
 
-def test_message_expiry_is_scheduled():
-    assert "tillsight.messages.tasks.expire_messages" in app.conf.beat_schedule
+def test_every_periodic_task_is_scheduled():
+    assert sorted(name.rpartition(".")[2] for name in app.conf.beat_schedule) == [
+        "delete_expired_credentials",
+        "delete_expired_read_state",
+        "delete_expired_runs",
+        "expire_messages",
+        "process_deletion_requests",
+        "publish_reserved_tables",
+        "publish_silent_tills",
+        "send_daily_summaries",
+        "send_due_mail",
+    ]
 
 
 @pytest.mark.parametrize(("days", "expected_counts"), [(59, (1, 1)), (61, (0, 0))])

@@ -7,6 +7,7 @@ from pathlib import Path
 from pypdf import PdfWriter
 
 from tests.support.clients import read_json
+from tests.support.operations import send_records
 
 FIXTURE_DIRECTORY = Path(__file__).parent.parent / "documents" / "fixtures"
 UBL_INVOICE = (FIXTURE_DIRECTORY / "ubl-invoice.xml").read_bytes()
@@ -76,4 +77,4 @@ def build_document_record(unit_price="10.00", **fields):
 
 
 def send_document_record(back_office, record):
-    return back_office.post_json("/integration/documents", {"documents": [record]})["results"][0]
+    return send_records(back_office, "documents", record)[0]

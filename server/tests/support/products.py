@@ -1,5 +1,7 @@
 """Builders for the products that a back office sends."""
 
+from tests.support.operations import send_records
+
 
 def build_product(external_id="OIL", **fields):
     return {"externalId": external_id, "name": external_id.capitalize(), "price": "10.00", **fields}
@@ -7,8 +9,7 @@ def build_product(external_id="OIL", **fields):
 
 def send_products(back_office, *products):
     """Return the status of each product."""
-    response = back_office.post_json("/integration/products", {"products": products})
-    return [result["status"] for result in response["results"]]
+    return [result["status"] for result in send_records(back_office, "products", *products)]
 
 
 def find_products(user, **params):
