@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import type { ColorName } from '../theme/colors';
 import type { Icon } from '../theme/icons';
 import { opacities, radii, sizes, spacing } from '../theme/metrics';
@@ -44,6 +45,8 @@ export function Button({
   isFlexible,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isNarrowWindow = useIsNarrowWindow();
+  const hasRoomForIcon = !isFlexible || !isNarrowWindow;
   const { text, fill, border } = VARIANT_COLORS[variant];
   return (
     <ScalePressable
@@ -60,7 +63,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[text]} />}
-      {!isLoading && ButtonIcon && <ButtonIcon size={sizes.icon} color={colors[text]} />}
+      {!isLoading && hasRoomForIcon && ButtonIcon && (
+        <ButtonIcon size={sizes.icon} color={colors[text]} />
+      )}
       <AppText variant="heading" weight="semibold" color={text} align="center" style={styles.label}>
         {label}
       </AppText>

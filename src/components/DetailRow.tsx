@@ -35,6 +35,6 @@ export function DetailRow({ label, value, isTotal }: DetailRowProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  label: { maxWidth: '50%' },
+  label: { maxWidth: '55%' },
   value: { flex: 1 },
 });

@@ -1,22 +1,22 @@
 import { type ReactElement, useId } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 
 import { MenuItem, type MenuProps } from './MenuItem';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { radii, shadows, sizes, spacing } from '../theme/metrics';
 import { createStylesHook, useColors } from '../theme/ThemeContext';
 
 const MAX_TAB_WIDTH = 104;
-const EQUAL_TABS_MIN_WINDOW_WIDTH = 380;
 
 export const TAB_BAR_OVERLAP = sizes.tabBar + spacing.md;
 
 export function PillTabBar({ destinations, ...selectionProps }: MenuProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
-  // On a narrower window the longest label needs more than an equal share.
-  const hasEqualWidths = useWindowDimensions().width >= EQUAL_TABS_MIN_WINDOW_WIDTH;
+  // On a narrow window the longest label needs more than an equal share.
+  const hasEqualWidths = !useIsNarrowWindow();
   const gradientId = useId();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom + spacing.xs, spacing.lg);
   return (

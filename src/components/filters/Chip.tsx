@@ -1,5 +1,6 @@
 import { type ReactElement, use } from 'react';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { playSelectionHaptic } from '../../services/feedback';
 import { ChevronDownIcon, type Icon } from '../../theme/icons';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -30,6 +31,7 @@ export function Chip({
   const colors = useColors();
   const styles = useStyles();
   const isInDetailPane = use(DetailPaneContext);
+  const isNarrowWindow = useIsNarrowWindow();
   const textColor = isSelected ? 'surface' : 'textPrimary';
   return (
     <ScalePressable
@@ -41,8 +43,17 @@ export function Chip({
       }}
       style={styles.touchTarget}
     >
-      <Row style={[styles.chip, isInDetailPane && styles.tinted, isSelected && styles.selected]}>
-        {ChipIcon && <ChipIcon size={sizes.iconSmall} color={colors[textColor]} />}
+      <Row
+        style={[
+          styles.chip,
+          isNarrowWindow && styles.narrow,
+          isInDetailPane && styles.tinted,
+          isSelected && styles.selected,
+        ]}
+      >
+        {ChipIcon && !isNarrowWindow && (
+          <ChipIcon size={sizes.iconSmall} color={colors[textColor]} />
+        )}
         <AppText
           variant="secondary"
           weight="semibold"
@@ -67,6 +78,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: radii.chip,
     backgroundColor: colors.surface,
   },
+  narrow: { gap: spacing.xs, paddingHorizontal: spacing.sm + spacing.xxs },
   tinted: { backgroundColor: colors.inputBackground },
   selected: { backgroundColor: colors.textPrimary },
   label: { flexShrink: 1 },

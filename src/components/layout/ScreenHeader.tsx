@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { usePermission } from '../../hooks/usePermissions';
 import { useAppSelector } from '../../redux/hooks';
@@ -28,9 +29,10 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
   const isTab = useNavigationState((state) => state.type === 'tab');
   const isTablet = useIsTablet();
   const canViewEvents = usePermission('event.view') !== undefined;
+  const isNarrowWindow = useIsNarrowWindow();
   const userName = useAppSelector((state) => state.session.account?.user.name ?? '');
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap={isNarrowWindow ? 'sm' : 'md'} style={styles.header}>
       {!isTab && (
         <IconButton
           icon={ChevronLeftIcon}
@@ -46,7 +48,12 @@ export function ScreenHeader({ title, subtitle, actions }: ScreenHeaderProps): R
           <Avatar name={userName} />
         </ScalePressable>
       )}
-      <TitleBlock title={title} subtitle={subtitle} isLarge={isTab} />
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        variant={isTab && !isNarrowWindow ? 'title' : 'subtitle'}
+        isSingleLine={isTab}
+      />
       {actions}
       {isTab && canViewEvents && <BellButton />}
     </Row>

@@ -6,23 +6,29 @@ import { Column } from './Stack';
 interface TitleBlockProps {
   title: string;
   subtitle?: ReactNode;
-  isLarge?: boolean;
+  variant?: 'title' | 'subtitle';
+  isSingleLine?: boolean;
 }
 
 /** The title and subtitle of a screen, pane or sheet. */
-export function TitleBlock({ title, subtitle, isLarge }: TitleBlockProps): ReactElement {
+export function TitleBlock({
+  title,
+  subtitle,
+  variant = 'subtitle',
+  isSingleLine,
+}: TitleBlockProps): ReactElement {
   return (
     <Column isFlexible>
       <AppText
         role="heading"
-        variant={isLarge ? 'title' : 'subtitle'}
-        numberOfLines={isLarge ? 1 : 2}
-        adjustsFontSizeToFit={isLarge}
+        variant={variant}
+        numberOfLines={isSingleLine ? 1 : 3}
+        adjustsFontSizeToFit={isSingleLine}
       >
         {title}
       </AppText>
       {typeof subtitle === 'string' ? (
-        <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+        <AppText variant="secondary" color="textSecondary" numberOfLines={isSingleLine ? 1 : 2}>
           {subtitle}
         </AppText>
       ) : (

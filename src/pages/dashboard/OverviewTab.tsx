@@ -36,15 +36,14 @@ export function OverviewTab(): ReactElement {
           <ScrollPage onRefresh={refreshSales}>
             <SilentTillNotice tills={summary.silentTills} />
             <TurnoverCard summary={summary} curveHeight={CURVE_HEIGHT} />
+            {!hasSales(summary) && <NoSalesCard lastSaleDate={summary.lastSaleDate} />}
             <Shortcuts />
-            {hasSales(summary) ? (
+            {hasSales(summary) && (
               <>
                 <PaymentsCard summary={summary} />
                 <SalesCharts summary={summary} />
                 <TopProductsCard summary={summary} />
               </>
-            ) : (
-              <NoSalesCard lastSaleDate={summary.lastSaleDate} />
             )}
           </ScrollPage>
         )}

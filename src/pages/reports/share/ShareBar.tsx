@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { buildReportCsv } from './reportCsv';
 import { buildReportPdf } from './reportPdf';
@@ -12,9 +11,6 @@ import { useBusiness } from '../../../hooks/useBusiness';
 import { useFileSharing } from '../../../hooks/useFileSharing';
 import { i18n } from '../../../i18n';
 import { ShareIcon } from '../../../theme/icons';
-
-// In a narrower window the icon would make the label wrap.
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 function buildFileTitle(
   { title, from, to, generatedAt }: ReportResult,
@@ -29,7 +25,6 @@ function buildFileTitle(
 export function ShareBar({ result }: { result: ReportResult | undefined }): ReactElement {
   const { t } = useTranslation();
   const business = useBusiness();
-  const { width, fontScale } = useWindowDimensions();
   const csv = useFileSharing(async ({ shareCsv }) => {
     if (result) {
       await shareCsv({
@@ -58,7 +53,7 @@ export function ShareBar({ result }: { result: ReportResult | undefined }): Reac
       />
       <Button
         isFlexible
-        icon={width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICON ? ShareIcon : undefined}
+        icon={ShareIcon}
         label={t('reports.share.pdf')}
         isDisabled={!result || csv.isSharing}
         isLoading={pdf.isSharing}
