@@ -27,6 +27,12 @@ LATEST_SHIFT_ID = (
     .correlate(Till)
     .scalar_subquery()
 )
+TILL_CONTACTS = (
+    select(Till.id, Till.branch_id, Branch.name.label("branch_name"), Till.name, Till.last_seen_at)
+    .join_from(Till, Branch, Branch.id == Till.branch_id)
+    .outerjoin(Shift, Shift.id == LATEST_SHIFT_ID)
+    .order_by(Branch.name, Till.name)
+)
 
 
 def list_tills(db: Session, *, scope: BranchScope, till_id: UUID | None = None) -> list[TillItem]:
@@ -60,20 +66,16 @@ def list_silent_tills(
     if date_range.start > calendar.get_current_date():
         return []
     range_end = calendar.get_day_start(date_range.end + timedelta(days=1))
-    statement = _select_tills(scope).where(_build_silence_filter(), range_end > LAST_CONTACT_TIME)
+    # Implied by the silence filter, but it saves the shift lookup for each active till.
+    is_inactive = func.coalesce(Till.last_seen_at <= get_current_time() - SILENCE_TIMEOUT, true())
+    statement = _select_tills(scope).where(
+        is_inactive, _build_silence_filter(), range_end > LAST_CONTACT_TIME
+    )
     return [TillContact.model_validate(row) for row in db.execute(statement).mappings()]
 
 
 def _select_tills(scope: BranchScope) -> AnySelect:
-    return (
-        select(
-            Till.id, Till.branch_id, Branch.name.label("branch_name"), Till.name, Till.last_seen_at
-        )
-        .join_from(Till, Branch)
-        .outerjoin(Shift, Shift.id == LATEST_SHIFT_ID)
-        .where(scope.build_filter(Till.business_id, Till.branch_id))
-        .order_by(Branch.name, Till.name)
-    )
+    return TILL_CONTACTS.where(scope.build_filter(Till.business_id, Till.branch_id))
 
 
 def _build_silence_filter() -> ColumnElement[bool]:
