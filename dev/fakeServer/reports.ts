@@ -21,6 +21,7 @@ export const salesByDay: ReportDef = {
   icon: 'calendar',
   hasDateRange: true,
   hasBranchFilter: true,
+  permissions: [],
   params: [],
 };
 

@@ -1,7 +1,5 @@
 """The development entry point: `python -m dev --help`."""
 
-import signal
-import sys
 from contextlib import ExitStack
 from typing import Annotated
 
@@ -9,11 +7,10 @@ import typer
 from alembic.config import main as run_alembic_main
 
 from dev.databases import prepare_database, use_temporary_database
-from dev.environment import apply_default_environment
+from dev.entry_points import run_entry_point
 from dev.processes import build_commands, run_processes
 from dev.seed.demo import DEFAULT_HISTORY_DAYS, seed_demo
 from tillsight.cli.main import app as tillsight_app
-from tillsight.core.errors import ConfigurationError
 
 FORWARD_ARGUMENTS = {"allow_extra_args": True, "ignore_unknown_options": True}
 
@@ -70,10 +67,4 @@ def run_cli(context: typer.Context) -> None:
 
 
 if __name__ == "__main__":
-    apply_default_environment()
-    # Raise KeyboardInterrupt on SIGTERM too, so that child processes and databases are removed.
-    signal.signal(signal.SIGTERM, signal.default_int_handler)
-    try:
-        app()
-    except ConfigurationError as error:
-        sys.exit(error.detail)
+    run_entry_point(app)

@@ -1490,6 +1490,8 @@ export type ReportDef = {
   icon: ReportIcon;
   hasDateRange: boolean;
   hasBranchFilter: boolean;
+  /** Required in addition to `report.run`. */
+  permissions: PermissionCode[];
   params: ParamDef[];
 };
 export type ReportPage = {

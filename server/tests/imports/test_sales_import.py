@@ -143,3 +143,22 @@ def test_dry_run_prints_the_summary_and_stores_nothing(sales_importer, owner):
     assert "Dates: 2026-03-14 to 2026-03-14" in result.stderr
     assert "New: turnover 9.00 EUR" in result.stderr
     assert owner.get_json("/branches")["items"] == []
+
+
+def test_tip_outside_the_total_does_not_reduce_the_card_share(sales_importer, owner):
+    content = build_csv("Date,Net Sales,Tip,Total,Card,Cash", "2026-03-14,20,3,20,20,0")
+
+    sales_importer.import_files(content)
+
+    assert_fields(get_summary(owner), card="20.00", other="0.00")
+
+
+@pytest.mark.parametrize(("number", "expected_turnover"), [("7", "20.00"), ("8", "40.00")])
+def test_till_receipt_counts_unless_it_is_already_imported(
+    sales_importer, till, owner, number, expected_turnover
+):
+    sales_importer.import_files(build_csv("Date,Receipt number,Total", "2026-03-14,7,20"))
+
+    till.send_receipts(build_receipt("20.00", at="2026-03-14T12:00Z", number=number))
+
+    assert get_summary(owner)["turnover"] == expected_turnover

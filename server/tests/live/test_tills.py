@@ -81,6 +81,14 @@ def test_late_opening_record_supplies_the_missing_float(owner, till):
     assert_fields(get_till(owner), open=False, cashDifference="-5.00")
 
 
+def test_late_opening_record_keeps_a_stated_float_of_zero(owner, till):
+    send_shift(till, version=2, openingFloat="0.00")
+
+    send_shift(till, openingFloat="100.00")
+
+    assert get_till(owner)["openingFloat"] == "0.00"
+
+
 def test_lower_shift_version_is_ignored(owner, till):
     send_shift(till, version=2, openingFloat="120.00")
 

@@ -55,6 +55,29 @@ def test_stated_tax_overrides_the_calculated_tax(till, owner):
     assert get_summary(owner)["breakdown"]["tax"] == "1.67"
 
 
+@pytest.mark.parametrize(("stated_tax", "expected_tax"), [("2.00", "1.00"), ("1.01", "1.01")])
+def test_stated_tax_is_kept_only_if_it_reflects_the_receipt_discount(
+    till, owner, stated_tax, expected_tax
+):
+    line = build_line("12.00", taxRate="20", taxAmount=stated_tax)
+
+    till.store_receipts(build_receipt("6.00", lines=[line], discountAmount="6.00"))
+
+    assert get_summary(owner)["breakdown"]["tax"] == expected_tax
+
+
+def test_refund_with_a_positive_quantity_is_rejected(till):
+    [result] = till.send_receipts(build_receipt("-10.00", lines=[build_line("-10.00")]))
+
+    assert "type is refund but quantity 1 of sku SOUP is positive" in result["detail"]
+
+
+def test_zero_refunds_have_the_scale_of_the_currency(till, owner):
+    till.store_receipts(build_receipt())
+
+    assert get_summary(owner)["breakdown"]["refunds"] == "0.00"
+
+
 def test_tip_is_excluded_from_turnover_and_its_payment_share(till, owner):
     payments = [{"type": "card", "amount": "12.00", "tipAmount": "2.00"}]
 

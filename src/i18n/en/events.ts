@@ -24,7 +24,7 @@ export const events = {
     'Cancellations, deleted lines, complimentary items and discounts appear here as they happen.',
   emptyFilteredMessage: 'Nothing matches these filters. Change them to see other events.',
   loadFailed: 'Your events could not be loaded.',
-  placeholderTitle: 'Select an event',
+  placeholderTitle: 'Choose an event',
   placeholderMessage: 'Its reason and receipt lines appear here.',
   detail: {
     title: 'Event',
@@ -62,7 +62,7 @@ export const events = {
     emptyTitle: 'No staff activity in the last 7 days',
     emptyMessage: 'Everyone who works on a till appears here.',
     loadFailed: 'The staff figures could not be loaded.',
-    placeholderTitle: 'Select a person',
+    placeholderTitle: 'Choose a person',
     placeholderMessage: 'Their events of the last 7 days appear here.',
   },
   notifications: {

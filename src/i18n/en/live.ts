@@ -25,7 +25,7 @@ export const live = {
     emptyTitle: 'No open tables',
     emptyMessage: 'A table appears here as soon as a till opens it.',
     loadFailed: 'Your tables could not be loaded.',
-    placeholderTitle: 'Select an open table',
+    placeholderTitle: 'Choose an open table',
     placeholderMessage: 'Its receipt lines appear here.',
   },
   takeaway: {
@@ -44,7 +44,7 @@ export const live = {
     emptyTitle: 'No takeaway orders',
     emptyMessage: 'An order appears here as soon as a till takes it.',
     loadFailed: 'Your takeaway orders could not be loaded.',
-    placeholderTitle: 'Select an order',
+    placeholderTitle: 'Choose an order',
   },
   tills: {
     title: 'Tills',
@@ -75,7 +75,7 @@ export const live = {
     emptyTitle: 'No tills yet',
     emptyMessage: 'A till appears here once it is connected to Tillsight.',
     loadFailed: 'Your tills could not be loaded.',
-    placeholderTitle: 'Select a till',
+    placeholderTitle: 'Choose a till',
     placeholderMessage: 'Its shift and cash drawer appear here.',
   },
   receipt: {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BackToTodayChip } from './BackToTodayChip';
 import { BranchesTab } from './BranchesTab';
@@ -9,6 +9,7 @@ import { OverviewTab } from './OverviewTab';
 import { useRefreshOnNewDay } from './useSalesQueries';
 import { WideDashboard } from './WideDashboard';
 import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
 import { SubTabs } from '../../components/layout/SubTabs';
 import { useBusiness } from '../../hooks/useBusiness';
 import { useIsTablet } from '../../hooks/useIsTablet';
@@ -28,7 +29,11 @@ export function DashboardScreen(): ReactElement {
       actions={
         <>
           <BackToTodayChip />
-          {isWide && <OverviewFilters />}
+          {isWide && (
+            <Row style={styles.filters}>
+              <OverviewFilters />
+            </Row>
+          )}
         </>
       }
     >
@@ -45,3 +50,5 @@ export function DashboardScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ filters: { width: 360 } });

@@ -102,7 +102,7 @@ export function DocumentsTab({ kind }: { kind: DocumentKind }): ReactElement {
         ) : (
           <EmptyState
             icon={DocumentIcon}
-            tone="neutral"
+
             title={t('documents.placeholderTitle')}
             message={t('documents.placeholderMessage')}
           />

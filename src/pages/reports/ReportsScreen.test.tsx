@@ -99,7 +99,7 @@ describe('with profit.view for fewer branches than report.run', () => {
       ...salesByDay,
       id: 'profit-and-loss',
       title: 'Profit and loss',
-      category: 'profit_loss',
+      permissions: ['profit.view'],
     };
     server.setHandler('GET /reports', () => ({
       items: [salesByDay, profitReport],

@@ -50,7 +50,8 @@ def get_sales_summary(
     daily_figures = load_daily_figures(db, scope=scope, dates=[*earlier_dates, *current_dates])
     current_days = [daily_figures[business_date] for business_date in current_dates]
     totals: dict[str, Any] = {
-        name: sum(figures[name] for figures in current_days) for name in current_days[0]
+        name: sum((figures[name] for figures in current_days), business.zero_amount)
+        for name in current_days[0]
     }
     earlier_turnovers = _sum_comparable_turnovers(
         db,

@@ -22,5 +22,6 @@ class Shift(TillRecord):
     staff_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff_members.id"))
     opened_at: Mapped[datetime]
     closed_at: Mapped[datetime | None]
-    opening_float: Mapped[Decimal]
+    # NULL until the till states it.
+    opening_float: Mapped[Decimal | None]
     counted_cash: Mapped[Decimal | None]

@@ -30,12 +30,10 @@ def store_shift(db: Session, *, business: Business, till: Till, record: ShiftInp
 
     key = till.build_record_key(record.external_id)
     stored = db.scalar(select(Shift).filter_by(**key))
-    if stored is None:
-        values.setdefault("opening_float", business.zero_amount)
-    elif _is_outdated(record, stored):
+    if stored and _is_outdated(record, stored):
         # An opening record that arrives after the closing record supplies what that one omitted.
         missing_names = {
-            name for name in ("opening_float", "staff_id") if not getattr(stored, name)
+            name for name in ("opening_float", "staff_id") if getattr(stored, name) is None
         }
         values = {name: values[name] for name in missing_names & values.keys()}
     _, status = upsert_row(db, model=Shift, key=key, values=values)
@@ -53,7 +51,8 @@ def build_shift_totals(
 ) -> LateralFromClause:
     """Return a lateral subquery with the sales figures of each `Shift` row of the outer query."""
     cash = sum_amount(Receipt.cash_amount, business)
-    expected_cash = Shift.opening_float + cash + sum_amount(Receipt.cash_tip_amount, business)
+    opening_float = func.coalesce(Shift.opening_float, 0)
+    expected_cash = opening_float + cash + sum_amount(Receipt.cash_tip_amount, business)
     return (
         select(
             sum_amount(Receipt.total_amount, business).label("total"),

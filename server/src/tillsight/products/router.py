@@ -98,7 +98,7 @@ def ingest_products(
     db: Database, business: BackOfficeBusiness, body: ProductBatch
 ) -> BatchResponse:
     """Create or update products, idempotently on `externalId`."""
-    service.lock_catalogue(db, business_id=business.id)
+    service.lock_catalog(db, business_id=business.id)
     return process_records(
         db,
         raw_records=body.products,

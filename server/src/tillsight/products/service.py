@@ -20,9 +20,9 @@ from tillsight.products.queries import get_product
 from tillsight.products.schemas import PriceChangeRequest, ProductInput
 
 
-def lock_catalogue(db: Session, *, business_id: UUID) -> None:
+def lock_catalog(db: Session, *, business_id: UUID) -> None:
     """Serialize the transactions that lock several products, which could otherwise deadlock."""
-    acquire_advisory_lock(db, name=f"catalogue:{business_id}")
+    acquire_advisory_lock(db, name=f"catalog:{business_id}")
 
 
 def set_price(

@@ -6,7 +6,7 @@ from sqlalchemy import ForeignKey, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tillsight.auth.scope import BranchScope
+from tillsight.auth.scope import BranchScope, build_grant_scope
 from tillsight.businesses.models import Business
 from tillsight.core.models import Base, BusinessId, CreatedAt, PrimaryKey
 from tillsight.reports.schemas import ReportRunStatus
@@ -32,6 +32,4 @@ class ReportRun(Base):
     deadline: Mapped[datetime]
 
     def build_scope(self, business: Business) -> BranchScope:
-        return BranchScope(
-            business, None if self.branch_ids is None else frozenset(self.branch_ids)
-        )
+        return build_grant_scope(business, self.branch_ids)

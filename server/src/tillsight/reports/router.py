@@ -9,7 +9,7 @@ from tillsight.auth.permissions import PermissionCode
 from tillsight.auth.scope import BranchScope
 from tillsight.core.dependencies import Database, run_in_transaction
 from tillsight.core.pagination import DEFAULT_PAGE_SIZE, CursorQuery, LimitQuery
-from tillsight.core.schemas import STORABLE_TEXT
+from tillsight.core.query_parameters import SearchQuery
 from tillsight.reports import runs
 from tillsight.reports.access import can_run_report
 from tillsight.reports.catalog import REPORTS
@@ -80,7 +80,7 @@ def search_report_options(
     db: Database,
     scope: Annotated[BranchScope, require_scope(PermissionCode.REPORT_RUN)],
     param_type: Literal["product", "customer"],
-    search: Annotated[str, Query(max_length=200), STORABLE_TEXT] = "",
+    search: SearchQuery = "",
     cursor: CursorQuery = None,
     limit: LimitQuery = DEFAULT_PAGE_SIZE,
 ) -> PickerPage:

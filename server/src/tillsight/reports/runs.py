@@ -11,7 +11,8 @@ from tillsight.businesses.models import Business
 from tillsight.businesses.periods import DateRange
 from tillsight.core.clock import get_current_time
 from tillsight.core.database import run_after_commit
-from tillsight.core.errors import InvalidInputError, NotFoundError, TooManyAttemptsError
+from tillsight.core.errors import NotFoundError, TooManyAttemptsError
+from tillsight.core.query_parameters import validate_date_bounds
 from tillsight.reports.access import can_view_costs, require_report_scope, require_result_access
 from tillsight.reports.catalog import get_report
 from tillsight.reports.models import ReportRun
@@ -87,8 +88,7 @@ def get_run(db: Session, *, member: Member, run_id: UUID) -> ReportRunItem:
 def _resolve_date_range(business: Business, run_input: ReportRunInput) -> DateRange:
     end = run_input.to_date or business.calendar.get_current_date()
     start = run_input.from_date or end - timedelta(days=DEFAULT_DAY_COUNT - 1)
-    if start > end:
-        raise InvalidInputError(f"from {start} is after to {end}", code="invalid_date_range")
+    validate_date_bounds(start, end)
     return DateRange(start, end)
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from tillsight.auth.permissions import PermissionCode
 from tillsight.core.pagination import Page
 from tillsight.core.schemas import DateInput, DecimalString, Schema, ShortText
 
@@ -64,6 +65,7 @@ class ReportDef(Schema):
     icon: ReportIcon
     has_date_range: bool
     has_branch_filter: bool
+    permissions: list[PermissionCode] = Field(description="Required in addition to `report.run`.")
     params: list[ParamDef]
 
 

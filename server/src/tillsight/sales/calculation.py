@@ -60,6 +60,11 @@ def _validate_closed_receipt(receipt: ReceiptInput) -> None:
         raise InvalidInputError(
             f"type is refund but totalAmount {receipt.total_amount} is positive"
         )
+    for line in receipt.lines:
+        if receipt.type is ReceiptType.REFUND and line.total_amount < 0 < line.quantity:
+            raise InvalidInputError(
+                f"type is refund but quantity {line.quantity} of sku {line.sku} is positive"
+            )
 
 
 def _build_line_drafts(
@@ -100,7 +105,12 @@ def _build_line_draft(line: LineInput, *, final_amount: Decimal, minor_unit: Dec
     if line.status is LineStatus.SOLD:
         discount = (line.discount_amount or ZERO) + line.total_amount - final_amount
         if line.tax_amount is not None:
-            tax = round_half_up(line.tax_amount, minor_unit)
+            undiscounted_tax = calculate_included_tax(
+                line.total_amount, tax_rate=line.tax_rate, minor_unit=minor_unit
+            )
+            # A tax that was stated before the receipt discount no longer applies.
+            predates_discount = abs(line.tax_amount - undiscounted_tax) < abs(line.tax_amount - tax)
+            tax = tax if predates_discount else round_half_up(line.tax_amount, minor_unit)
     return LineDraft(
         sku=line.sku,
         name=line.name,

@@ -16,6 +16,7 @@ from tillsight.rollups.service import update_rollups
 from tillsight.sales import persistence
 from tillsight.sales.drafts import PaymentShares, ReceiptDraft, ReceiptSource
 from tillsight.sales.enums import ReceiptStatus
+from tillsight.sales.imported_duplicates import find_imported_duplicates
 from tillsight.sales.models import Receipt
 from tillsight.sales.transitions import ReceiptState, Transition, select_transition
 
@@ -32,12 +33,16 @@ class WritePlan:
     """The net effect of a batch, which can hold several versions of one receipt."""
 
     states: dict[str, ReceiptState]
+    imported_duplicates: set[str]
     deletes: set[UUID] = field(default_factory=set)
     inserts: dict[UUID, ReceiptDraft] = field(default_factory=dict)
     status_updates: dict[UUID, ReceiptDraft] = field(default_factory=dict)
 
     def apply_draft(self, draft: ReceiptDraft) -> RecordResult:
         stored = self.states.get(draft.external_id)
+        if stored is None and draft.external_id in self.imported_duplicates:
+            cause = f"receipt {draft.number} of {draft.business_date} is already imported"
+            return build_rejection(draft.external_id, cause=cause)
         try:
             transition = select_transition(stored, draft)
         except ConflictError as error:
@@ -70,7 +75,10 @@ def store_receipts(
     """
     # Serialize batches of one source, so a concurrent resend reads the first one's rows.
     acquire_advisory_lock(db, name=f"receipt-source:{source.id}")
-    plan = WritePlan(load_receipt_states(db, source=source, drafts=drafts))
+    plan = WritePlan(
+        states=load_receipt_states(db, source=source, drafts=drafts),
+        imported_duplicates=find_imported_duplicates(db, source=source, drafts=drafts),
+    )
     closed_ids_before = plan.get_closed_ids()
     results = [plan.apply_draft(draft) for draft in drafts]
     closed_ids_after = plan.get_closed_ids()

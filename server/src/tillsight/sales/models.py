@@ -47,6 +47,12 @@ class Receipt(Base):
         ),
         Index("ix_receipts_by_till", "till_id", "closed_at"),
         Index(
+            "ix_receipts_imported",
+            "branch_id",
+            "business_date",
+            postgresql_where=text("is_imported"),
+        ),
+        Index(
             "ix_receipts_with_cash",
             "till_id",
             "closed_at",

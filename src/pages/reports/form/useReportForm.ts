@@ -47,8 +47,7 @@ export function useReportForm(report: ReportDef): ReportForm {
   const { t } = useTranslation();
   const today = useToday();
   const dispatch = useAppDispatch();
-  const permissions: PermissionCode[] =
-    report.category === 'profit_loss' ? ['report.run', 'profit.view'] : ['report.run'];
+  const permissions: PermissionCode[] = ['report.run', ...report.permissions];
   const branches = useBranches(...permissions);
   const storedScope = useAppSelector((state) => state.filters.reportScope);
   const scope = {

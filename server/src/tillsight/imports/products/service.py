@@ -24,7 +24,7 @@ from tillsight.imports.spreadsheets.tables import ReadOptions
 from tillsight.imports.staging import StagingStore, split_into_batches
 from tillsight.integration.batches import RecordStatus
 from tillsight.products.models import PriceChangeSource, Product
-from tillsight.products.service import lock_catalogue, update_product
+from tillsight.products.service import lock_catalog, update_product
 
 BATCH_SIZE = 500
 
@@ -88,7 +88,7 @@ def _validate_duplicates(rows: Iterator[ProductRow], path: Path) -> None:
 
 
 def _store_batch(db: Session, business: Business, rows: Sequence[ProductRow]) -> list[RecordStatus]:
-    lock_catalogue(db, business_id=business.id)
+    lock_catalog(db, business_id=business.id)
     rows_by_sku = _resolve_skus(db, business, rows)
     is_in_batch = (Product.business_id == business.id) & build_any_filter(Product.sku, rows_by_sku)
     stored_skus = set(db.scalars(select(Product.sku).where(is_in_batch)))

@@ -61,7 +61,8 @@ def calculate_shares(rows: Sequence[SaleRow], *, total: Decimal) -> PaymentShare
     cash = sum((tender.cash for tender in tenders), ZERO)
     card = sum((tender.card for tender in tenders), ZERO)
     # A tip is on the card if there is one; any further excess is change or a cash tip.
-    card -= min(abs(sum_tips(rows)), abs(card)).copy_sign(card)
+    if cash + card != total:
+        card -= min(abs(sum_tips(rows)), abs(card)).copy_sign(card)
     if abs(cash + card) > abs(total):
         card = min(abs(card), abs(total)).copy_sign(total)
         cash = min(abs(cash), abs(total - card)).copy_sign(total)
