@@ -16,11 +16,12 @@ from tillsight.rollups.service import count_rollup_differences
 @st.composite
 def generate_receipt(draw):
     total = str(draw(st.decimals(-50, 200, places=2)))
+    quantity = "-1" if Decimal(total) < 0 else "1"
     return build_receipt(
         total,
         at=draw(st.sampled_from(["2026-06-01T00:00Z", "2026-06-10T12:00Z", "2026-06-30T23:59Z"])),
         payment=draw(st.sampled_from(["cash", "card", "other"])),
-        lines=[build_line(total, sku=draw(st.sampled_from("AB")), taxRate="9")],
+        lines=[build_line(total, sku=draw(st.sampled_from("AB")), quantity=quantity, taxRate="9")],
     )
 
 
