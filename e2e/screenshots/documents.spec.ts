@@ -48,8 +48,9 @@ test('other document lists', async ({ page }) => {
   await openTab(page, 'Reservations');
   await captureScreen(page, 'reservations');
   await openTab(page, 'Delivery notes');
-  await pressButton(page, 'Search');
   await captureScreen(page, 'delivery-notes');
+  await pressButton(page, 'Search');
+  await captureScreen(page, 'documents-search');
   await getControl(page, 'button', /In the field/)
     .first()
     .click();

@@ -3,10 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
 import type { Icon } from '../../theme/icons';
-import { sizes, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { IconTile } from '../IconTile';
 import { Column } from '../layout/Stack';
+
+// Short lines keep a centered message balanced.
+const MAX_WIDTH = 310;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: Icon;
@@ -43,7 +46,7 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: sizes.maxFormWidth,
+    maxWidth: MAX_WIDTH,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
