@@ -95,13 +95,6 @@ def create_member(client, business):
 
 
 @pytest.fixture
-def user(business):
-    user = factories.create_user()
-    factories.grant_access(user, business)
-    return user
-
-
-@pytest.fixture
 def member(client, business, user):
     return ApiClient(client, factories.create_session(user, business).token)
 

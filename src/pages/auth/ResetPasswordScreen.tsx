@@ -8,7 +8,7 @@ import type { EmailParams } from './ForgotPasswordScreen';
 import { useConfirmPasswordResetMutation } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { FormCard } from '../../components/forms/FormCard';
-import { PasswordField } from '../../components/forms/PasswordField';
+import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TextField } from '../../components/forms/TextField';
 import { validateNewPassword, validateResetCode } from '../../domain/credentials';
@@ -52,11 +52,9 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<EmailParams>): 
           autoComplete="one-time-code"
           nextInputRef={passwordInputRef}
         />
-        <PasswordField
+        <NewPasswordField
           {...password.inputProps}
           ref={passwordInputRef}
-          label={t('auth.newPassword')}
-          autoComplete="new-password"
           onSubmitEditing={() => void submitForm()}
         />
         <SubmitButton

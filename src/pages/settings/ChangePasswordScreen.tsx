@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 
 import { useChangePasswordMutation } from '../../api/generated';
 import { FormCard } from '../../components/forms/FormCard';
+import { NewPasswordField } from '../../components/forms/NewPasswordField';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Screen } from '../../components/layout/Screen';
@@ -52,11 +53,9 @@ export function ChangePasswordScreen(): ReactElement {
             label={t('settings.password.current')}
             nextInputRef={newPasswordInputRef}
           />
-          <PasswordField
+          <NewPasswordField
             {...newPassword.inputProps}
             ref={newPasswordInputRef}
-            label={t('auth.newPassword')}
-            autoComplete="new-password"
             onSubmitEditing={() => void submitForm()}
           />
           <SubmitButton
