@@ -20,7 +20,7 @@ def products(back_office):
 
 
 @pytest.fixture
-def count(branch):
+def stock_count(branch):
     return build_movement(branch, "count", "100", at="2026-06-10T08:00Z")
 
 
@@ -43,9 +43,9 @@ def load_levels():
 
 
 def test_sales_sent_after_a_count_reduce_it_only_if_they_are_later(
-    back_office, till, count, sales_around_count
+    back_office, till, stock_count, sales_around_count
 ):
-    send_movements(back_office, count)
+    send_movements(back_office, stock_count)
 
     till.store_receipts(*sales_around_count)
 
@@ -53,17 +53,17 @@ def test_sales_sent_after_a_count_reduce_it_only_if_they_are_later(
 
 
 def test_count_sent_after_sales_is_reduced_only_by_the_later_ones(
-    back_office, till, count, sales_around_count
+    back_office, till, stock_count, sales_around_count
 ):
     till.store_receipts(*sales_around_count)
 
-    send_movements(back_office, count)
+    send_movements(back_office, stock_count)
 
     assert load_levels() == {"OIL": 97}
 
 
-def test_cancelled_sales_return_to_stock(back_office, till, count, sales_around_count):
-    send_movements(back_office, count)
+def test_cancelled_sales_return_to_stock(back_office, till, stock_count, sales_around_count):
+    send_movements(back_office, stock_count)
     till.store_receipts(*sales_around_count)
 
     till.store_receipts(*map(build_cancellation, sales_around_count))
@@ -71,8 +71,8 @@ def test_cancelled_sales_return_to_stock(back_office, till, count, sales_around_
     assert load_levels() == {"OIL": 100}
 
 
-def test_deleted_line_does_not_reduce_stock(back_office, till, count):
-    send_movements(back_office, count)
+def test_deleted_line_does_not_reduce_stock(back_office, till, stock_count):
+    send_movements(back_office, stock_count)
     lines = [build_line(sku="JAM"), build_line(sku="OIL", status="deleted")]
 
     till.store_receipts(build_receipt(lines=lines))
@@ -80,24 +80,24 @@ def test_deleted_line_does_not_reduce_stock(back_office, till, count):
     assert load_levels() == {"OIL": 100}
 
 
-def test_sale_in_another_branch_does_not_reduce_stock(back_office, other_till, count):
-    send_movements(back_office, count)
+def test_sale_in_another_branch_does_not_reduce_stock(back_office, other_till, stock_count):
+    send_movements(back_office, stock_count)
 
     other_till.store_receipts(build_product_sale("OIL", "10.00"))
 
     assert load_levels() == {"OIL": 100}
 
 
-def test_count_resent_with_another_sku_leaves_the_first_product_uncounted(back_office, count):
-    send_movements(back_office, count)
+def test_count_resent_with_another_sku_leaves_the_first_product_uncounted(back_office, stock_count):
+    send_movements(back_office, stock_count)
 
-    send_movements(back_office, count | {"sku": "JAM"})
+    send_movements(back_office, stock_count | {"sku": "JAM"})
 
     assert load_levels() == {"JAM": 100}
 
 
-def test_concurrent_sales_and_deliveries_are_all_counted(back_office, branch, till, count):
-    send_movements(back_office, count)
+def test_concurrent_sales_and_deliveries_are_all_counted(back_office, branch, till, stock_count):
+    send_movements(back_office, stock_count)
 
     with ThreadPoolExecutor(4) as executor:
         for _ in range(10):
@@ -109,8 +109,8 @@ def test_concurrent_sales_and_deliveries_are_all_counted(back_office, branch, ti
 
 
 @pytest.fixture
-def corrupted_level(back_office, count):
-    send_movements(back_office, count)
+def corrupted_level(back_office, stock_count):
+    send_movements(back_office, stock_count)
     with open_transaction() as db:
         db.execute(update(StockLevel).values(on_hand=5))
 
